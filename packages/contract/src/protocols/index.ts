@@ -1,0 +1,4 @@
+export * from './analytics';
+export * from './bank';
+export * from './platform';
+export * from './sms';

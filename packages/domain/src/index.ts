@@ -1,0 +1,3 @@
+export * from './asset-class';
+export * from './decimal';
+export * from './refusal';

@@ -1,0 +1,7 @@
+/** Why a rule said no. The message catalog turns it into words. */
+export interface Refusal<Code extends string = string> {
+  code: Code;
+  params: Record<string, string | number>;
+  /** The input at fault, when there is one. */
+  field?: string;
+}

@@ -1,0 +1,3 @@
+import type { Area } from '../wording';
+
+export const confirm = {} satisfies Area;
