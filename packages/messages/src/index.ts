@@ -2,7 +2,7 @@ import type { Refusal } from '@sft/domain';
 import { createInstance, type InitOptions } from 'i18next';
 import * as areas from './areas';
 import { refusal } from './refusals';
-import type { Area, Language } from './wording';
+import type { Area, Language, Wording } from './wording';
 
 export type { Area, Language, Wording } from './wording';
 
@@ -49,3 +49,9 @@ export function refusalText(
 ): string {
   return translate(language, `refusal.${isRefusalCode(code) ? code : 'invalid_field'}`, params);
 }
+
+/** For a text that is stored, and read later in either language. */
+export const inBothLanguages = (word: (language: Language) => string): Wording => ({
+  th: word('th'),
+  en: word('en'),
+});

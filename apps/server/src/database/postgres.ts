@@ -1,0 +1,105 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import type { Database, Session } from './database';
+import { migrationsFolder } from './migrations';
+import { CHANNEL, keepListening } from './postgres-listener';
+
+const MIGRATION_LOCK = 7_001;
+
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
+
+const statementNames = new Map<string, string>();
+
+function nameOf(text: string): string {
+  if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
+  return statementNames.get(text)!;
+}
+
+function sessionOn(client: pg.Pool | pg.PoolClient): Session {
+  return {
+    orm: drizzle({ client }),
+    query: async <Row>(text: string, values?: unknown[]) =>
+      (await client.query({ name: nameOf(text), text, values })).rows as Row[],
+  };
+}
+
+async function migrateAlone(url: string) {
+  const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
+  await client.connect();
+  try {
+    // Nodes that start together would otherwise trip over each other's tables.
+    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    await migrate(drizzle({ client }), { migrationsFolder });
+  } finally {
+    await client.end();
+  }
+}
+
+export interface PostgresOptions {
+  poolSize?: number;
+  /** For operator commands, whose statements may run for minutes. */
+  patient?: boolean;
+}
+
+export async function openPostgres(
+  url: string,
+  { poolSize = 16, patient = false }: PostgresOptions = {},
+): Promise<Database> {
+  await migrateAlone(url);
+  const connection: pg.ClientConfig = {
+    connectionString: url,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    options: '-c TimeZone=UTC -c jit=off',
+    // A frozen node must not keep the locks that the other nodes need.
+    ...(patient ? {} : { idle_in_transaction_session_timeout: 5_000, query_timeout: 30_000 }),
+  };
+  const pool = new pg.Pool({ ...connection, max: poolSize });
+  const sessions = new WeakMap<pg.PoolClient, Session>();
+  // A lost connection fails its next query, which is where it is reported.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => {
+    client.on('error', () => {});
+    sessions.set(client, sessionOn(client));
+  });
+  const stopListening: (() => Promise<void>)[] = [];
+
+  return {
+    ...sessionOn(pool),
+    engine: 'postgres',
+    async transaction(work) {
+      const client = await pool.connect();
+      const committed: (() => void)[] = [];
+      let notices = '';
+      let result;
+      try {
+        await client.query('begin');
+        result = await work({
+          ...sessions.get(client)!,
+          afterCommit: (action) => committed.push(action),
+          broadcast: (message) => (notices += `notify ${CHANNEL}, ${pg.escapeLiteral(message)};`),
+        });
+        const { command } = [await client.query(`${notices}commit`)].flat().at(-1)!;
+        // PostgreSQL answers COMMIT with ROLLBACK when `work` swallowed a failed statement.
+        if (command !== 'COMMIT') throw new Error('The transaction was rolled back');
+      } catch (error) {
+        await client.query('rollback').then(
+          () => client.release(),
+          () => client.release(true),
+        );
+        throw error;
+      }
+      client.release();
+      for (const action of committed) action();
+      return result;
+    },
+    async listen(listener) {
+      stopListening.push(await keepListening(connection, listener));
+    },
+    async close() {
+      await Promise.all([...stopListening.map((stop) => stop()), pool.end()]);
+    },
+  };
+}

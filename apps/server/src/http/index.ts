@@ -1,0 +1,4 @@
+export * from './api';
+export * from './api-error';
+export * from './app';
+export * from './paging';
