@@ -1,0 +1,124 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
+import { durationsMs, radii } from '@sft/tokens';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useT } from '@/i18n';
+import { ThemeScope, usePalette, useScheme } from '@/theme';
+import { IconButton } from './IconButton';
+import { InSheetContext } from './SheetAwareInput';
+import { Text } from './Text';
+import { useBackKey } from './use-back-key';
+
+export interface SheetProps {
+  open: boolean;
+  /** The user dragged it down, tapped outside it, or pressed close or back. */
+  onClose: () => void;
+  title: string;
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+const SLIDE = { duration: durationsMs.enter };
+const MAX_HEIGHT_SHARE = 0.9;
+
+// The library's own backdrop, background and handle announce themselves in English.
+function Backdrop(props: BottomSheetBackdropProps) {
+  return (
+    <View aria-hidden className="absolute inset-0">
+      <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
+    </View>
+  );
+}
+
+const Background = ({ style }: BottomSheetBackgroundProps) => <View style={style} />;
+
+const Grip = () => <View className="mt-2.5 h-1 w-9 self-center rounded-pill bg-edge/50" />;
+
+/** Its content is drawn above the navigator, so pass it what it needs of the screen as props. */
+export function Sheet(props: SheetProps) {
+  const open = useIsFocused() && props.open;
+  const [showing, setShowing] = useState(open);
+  if (open && !showing) setShowing(true);
+  useBackKey(open, props.onClose);
+  if (!showing) return null;
+  return <PresentedSheet {...props} open={open} onGone={() => setShowing(false)} />;
+}
+
+function PresentedSheet(props: SheetProps & { onGone: () => void }) {
+  const { open, onClose, onGone, title, footer, children } = props;
+  const t = useT();
+  const modal = useRef<BottomSheetModal>(null);
+  const closedByOwner = useRef(false);
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modal.current?.present();
+  }, []);
+
+  useEffect(() => {
+    if (open) return;
+    closedByOwner.current = true;
+    modal.current?.dismiss();
+  }, [open]);
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      animationConfigs={SLIDE}
+      topInset={insets.top}
+      maxDynamicContentSize={height * MAX_HEIGHT_SHARE}
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      backgroundStyle={{
+        backgroundColor: usePalette().raised,
+        borderTopLeftRadius: radii.sheet,
+        borderTopRightRadius: radii.sheet,
+      }}
+      handleComponent={Grip}
+      onDismiss={() => {
+        if (!closedByOwner.current) onClose();
+        onGone();
+      }}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <ThemeScope scheme={useScheme()} className="px-5 pt-2">
+          <InSheetContext value>
+            <View
+              role="dialog"
+              aria-modal
+              aria-label={title}
+              onAccessibilityEscape={onClose}
+              className="gap-4"
+              style={{ paddingBottom: insets.bottom + 20 }}
+            >
+              <View className="flex-row items-center gap-item">
+                <Text variant="sheet-title" className="flex-1">
+                  {title}
+                </Text>
+                <IconButton icon={XIcon} label={t('ui.close')} onPress={onClose} />
+              </View>
+              {children}
+              {footer ? <View className="gap-2 pt-2">{footer}</View> : null}
+            </View>
+          </InSheetContext>
+        </ThemeScope>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,59 @@
+import { durationsMs } from '@sft/tokens';
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { ThemeScope } from '@/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const kinds = {
+  success: { icon: CheckCircleIcon, tone: 'gain' },
+  error: { icon: WarningCircleIcon, tone: 'loss' },
+  info: { icon: InfoIcon, tone: 'link' },
+} as const;
+
+const SHOWN_MS = 4000;
+
+const useToast = create<{ toast?: { text: string; kind: keyof typeof kinds } }>(() => ({}));
+
+export function showToast(text: string, kind: keyof typeof kinds = 'info'): void {
+  useToast.setState({ toast: { text, kind } });
+  if (Platform.OS !== 'web') AccessibilityInfo.announceForAccessibility(text);
+}
+
+const styles = StyleSheet.create({
+  host: { position: 'absolute', left: 16, right: 16, alignItems: 'center', pointerEvents: 'none' },
+});
+
+export function ToastHost() {
+  const { toast } = useToast();
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => useToast.setState({ toast: undefined }), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <View role="status" style={[styles.host, { top: top + 8 }]}>
+      {toast && (
+        <Animated.View entering={FadeIn.duration(durationsMs.enter)}>
+          <ThemeScope scheme="dark" className="max-w-full">
+            <View className="flex-row items-center gap-2 rounded-sheet border border-rule bg-well px-4 py-3">
+              <Icon {...kinds[toast.kind]} size={20} weight="fill" />
+              <Text variant="label" className="shrink">
+                {toast.text}
+              </Text>
+            </View>
+          </ThemeScope>
+        </Animated.View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export { ThemeScope, usePalette, useScheme } from './ThemeScope';
