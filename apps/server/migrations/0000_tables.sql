@@ -51,6 +51,12 @@ CREATE TABLE "notifications" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "exchange_rates" (
+	"currency" text PRIMARY KEY NOT NULL,
+	"rate_thb" numeric NOT NULL,
+	"as_of" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE INDEX "balances_by_instrument" ON "balances" USING btree ("asset","user_id") WHERE asset not in ('THB', 'USD');--> statement-breakpoint
 CREATE INDEX "entries_unsettled" ON "entries" USING btree ("user_id","settles_on") WHERE settles_on is not null and cause_kind <> 'buy';--> statement-breakpoint
 CREATE INDEX "notifications_inbox" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint
