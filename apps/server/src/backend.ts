@@ -3,6 +3,8 @@ import { createFeatures } from './features';
 import type { Feature, Foundation } from './foundation';
 import type { Settings } from './settings';
 
+export const SWEEP_EVERY_MS = 1_000;
+
 export type BackendOptions = Omit<Foundation<Settings>, 'events'>;
 
 /** Every feature over one database, loaded but with no socket open. Operator commands stop here. */

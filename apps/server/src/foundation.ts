@@ -1,8 +1,8 @@
-import type { FastifyBaseLogger } from 'fastify';
+import type { Logger } from 'pino';
 import type { Clock } from './clock';
 import type { Database } from './database';
 import type { Events } from './events';
-import type { Api } from './http';
+import type { Api, Reading } from './http';
 
 /**
  * What every feature is given. A feature declares the settings it reads, as
@@ -12,13 +12,15 @@ export interface Foundation<Settings = unknown> {
   database: Database;
   clock: Clock;
   events: Events;
-  log: FastifyBaseLogger;
+  log: Logger;
   settings: Settings;
 }
 
 /** How the server drives a feature. Features start from the lowest tier and stop from the top. */
 export interface Feature {
   routes?(api: Api): void;
+  /** Figures for the operator's metrics. */
+  readings?: Reading[];
   /** Reads what the feature keeps in memory. Operator commands run this and never `start`. */
   load?(): Promise<void>;
   /** Opens outside connections and begins background work. */

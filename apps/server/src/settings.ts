@@ -5,6 +5,7 @@ import type { createBank } from './bank';
 import type { createCatalog } from './catalog';
 import type { createDeletion } from './deletion';
 import type { createDisclosures } from './disclosures';
+import type { RequestLimits } from './http';
 import type { createKyc } from './kyc';
 import type { createOrders } from './orders';
 import type { createQuotes } from './quotes';
@@ -24,6 +25,7 @@ export type Settings = {
   simulated: boolean;
   /** Addresses or ranges, comma separated, whose `X-Forwarded-For` is believed. */
   trustedProxies?: string;
+  limits?: Partial<RequestLimits>;
 } & ReadBy<typeof createAlerts> &
   ReadBy<typeof createAnalytics> &
   ReadBy<typeof createAuth> &

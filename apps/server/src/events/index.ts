@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { FastifyBaseLogger } from 'fastify';
+import type { Logger } from 'pino';
 import type { Database, Tx } from '../database';
 
 /** PostgreSQL refuses a notification of 8,000 bytes or more. */
@@ -27,7 +27,7 @@ export interface Events {
   idle(): Promise<void>;
 }
 
-export function createEvents(database: Database, log: FastifyBaseLogger): Events {
+export function createEvents(database: Database, log: Logger): Events {
   const node = randomUUID();
   const handlers = new Map<string, Handler<never>[]>();
   const gapHandlers: (() => void | Promise<void>)[] = [];

@@ -46,9 +46,6 @@ export async function createApp(log: FastifyBaseLogger, trustedProxies?: string)
   );
 
   app.setErrorHandler(replyWithError);
-  app.setNotFoundHandler(() => {
-    throw new ApiError(404, 'not_found');
-  });
 
   // One line a request, naming the route and never the URL, whose query may be personal.
   app.addHook('onResponse', (request, reply, done) => {
