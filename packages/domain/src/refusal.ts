@@ -5,3 +5,7 @@ export interface Refusal<Code extends string = string> {
   /** The input at fault, when there is one. */
   field?: string;
 }
+
+export function refusalOf(code: string, params: Refusal['params'] = {}, field?: string): Refusal {
+  return field === undefined ? { code, params } : { code, params, field };
+}
