@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import { FieldError, Figure, Text } from '@/components/ui';
+import { groupTyped } from './typed-number';
+
+interface AmountDisplayProps {
+  text: string;
+  /** A currency sign. */
+  prefix?: string;
+  /** Above the figure. */
+  label?: string;
+  /** Below the figure. */
+  unit?: string;
+  error?: string | null;
+}
+
+export function AmountDisplay({ text, prefix = '', label, unit, error }: AmountDisplayProps) {
+  return (
+    <View className="items-center gap-1">
+      {label ? (
+        <Text variant="note" tone="ink-quiet" className="text-center">
+          {label}
+        </Text>
+      ) : null}
+      <Figure
+        fit
+        size="hero"
+        tone={error ? 'loss' : text ? 'ink' : 'ink-quiet'}
+        aria-live="polite"
+        className="text-center"
+        testID="amount"
+      >
+        {prefix + groupTyped(text || '0')}
+      </Figure>
+      {unit ? (
+        <Text variant="note" tone="ink-quiet" className="text-center">
+          {unit}
+        </Text>
+      ) : null}
+      <FieldError message={error} />
+    </View>
+  );
+}
