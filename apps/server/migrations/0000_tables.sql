@@ -1,3 +1,63 @@
+CREATE TABLE "device_keys" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"digest" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "one_time_codes" (
+	"key" text PRIMARY KEY NOT NULL,
+	"code_digest" text NOT NULL,
+	"tries" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_digest" text NOT NULL,
+	"refresh_digest" text NOT NULL,
+	"previous_refresh_digest" text,
+	"expires" boolean NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"refreshed_at" timestamp with time zone NOT NULL,
+	"last_seen_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"phone" text,
+	"email" text,
+	"name" text DEFAULT '' NOT NULL,
+	"language" text NOT NULL,
+	"kyc_status" text DEFAULT 'draft' NOT NULL,
+	"national_id_digest" text,
+	"risk_level" integer,
+	"risk_answers" jsonb,
+	"risk_scored_at" timestamp with time zone,
+	"bank_code" text,
+	"account_masked" text,
+	"ats_status" text,
+	"mandate_ref" text,
+	"password_hash" text,
+	"pin_hash" text,
+	"pin_misses" integer DEFAULT 0 NOT NULL,
+	"suspended" boolean DEFAULT false NOT NULL,
+	"deletion_requested_at" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "users_phone_unique" UNIQUE("phone"),
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_national_id_digest_unique" UNIQUE("national_id_digest")
+);
+--> statement-breakpoint
+CREATE TABLE "disclosure_acks" (
+	"user_id" uuid NOT NULL,
+	"topic" text NOT NULL,
+	"version" text NOT NULL,
+	"acked_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "disclosure_acks_user_id_topic_version_pk" PRIMARY KEY("user_id","topic","version")
+);
+--> statement-breakpoint
 CREATE TABLE "request_keys" (
 	"user_id" uuid NOT NULL,
 	"key" text NOT NULL,
@@ -57,10 +117,54 @@ CREATE TABLE "exchange_rates" (
 	"as_of" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "staff_actions" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "staff_actions_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"at" timestamp with time zone NOT NULL,
+	"staff_id" uuid,
+	"operator" text,
+	"action" text NOT NULL,
+	"subject" text,
+	"detail" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "staff_members" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"name" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"sealed_totp_secret" text NOT NULL,
+	"last_totp_step" integer DEFAULT 0 NOT NULL,
+	"disabled_at" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "staff_members_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "staff_sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"token_digest" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"last_seen_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "staff_sessions_token_digest_unique" UNIQUE("token_digest")
+);
+--> statement-breakpoint
+CREATE TABLE "throttles" (
+	"key" text PRIMARY KEY NOT NULL,
+	"attempts" integer NOT NULL,
+	"resets_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "device_keys" ADD CONSTRAINT "device_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_sessions" ADD CONSTRAINT "staff_sessions_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "device_keys_by_user" ON "device_keys" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "balances_by_instrument" ON "balances" USING btree ("asset","user_id") WHERE asset not in ('THB', 'USD');--> statement-breakpoint
 CREATE INDEX "entries_unsettled" ON "entries" USING btree ("user_id","settles_on") WHERE settles_on is not null and cause_kind <> 'buy';--> statement-breakpoint
 CREATE INDEX "notifications_inbox" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint
-CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not read;
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not read;--> statement-breakpoint
+CREATE INDEX "staff_actions_by_subject" ON "staff_actions" USING btree ("subject","id");--> statement-breakpoint
+CREATE INDEX "throttles_by_reset" ON "throttles" USING btree ("resets_at");
 --> statement-breakpoint
 CREATE FUNCTION refuse_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
@@ -72,3 +176,6 @@ FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();
 --> statement-breakpoint
 -- Free space on each page lets a balance be rewritten without touching its indexes.
 ALTER TABLE balances SET (fillfactor = 70);
+--> statement-breakpoint
+CREATE TRIGGER staff_actions_append_only BEFORE UPDATE OR DELETE ON staff_actions
+FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();
