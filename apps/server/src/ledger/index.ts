@@ -6,7 +6,7 @@ import { BALANCE_COLUMNS, openBooks, toBalance, type BalanceRow, type Books } fr
 
 export * from './accounts';
 export type { Books } from './books';
-export { balances, entries } from './schema';
+export { adjustments, balances, entries, type AdjustmentKind } from './schema';
 
 const LOCK_SPACE = 1;
 /** Users share this many locks, so that even a split for every holder fits PostgreSQL's lock table. */

@@ -57,3 +57,30 @@ export const entries = pgTable(
       .where(sql`settles_on is not null and cause_kind <> 'buy'`),
   ],
 );
+
+export type AdjustmentKind =
+  'cash' | 'units' | 'dividend' | 'coupon' | 'split' | 'maturity' | 'delisting' | 'odd_lot';
+
+/** What an operator's correction did to one book. Its entries name `id` as their cause. */
+export const adjustments = pgTable(
+  'adjustments',
+  {
+    id: uuid('id').primaryKey(),
+    at: instant('at').notNull(),
+    reference: text('reference').notNull(),
+    kind: text('kind').$type<AdjustmentKind>().notNull(),
+    reason: text('reason').notNull(),
+    userId: uuid('user_id').notNull(),
+    book: text('book').notNull(),
+    instrumentId: text('instrument_id'),
+    /** Signed, as are `cash` and `cost`. */
+    units: numeric('units').notNull(),
+    /** The change to the holding's total cost, in its own currency. A split makes none. */
+    cost: numeric('cost').notNull(),
+    currency: text('currency').$type<'THB' | 'USD'>(),
+    cash: numeric('cash').notNull(),
+    /** Of a split: new units for each old one. */
+    ratio: numeric('ratio'),
+  },
+  (table) => [index('adjustments_by_user').on(table.userId, table.at)],
+);
