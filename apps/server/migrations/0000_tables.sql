@@ -67,6 +67,22 @@ CREATE TABLE "request_keys" (
 	CONSTRAINT "request_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "adjustments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"reference" text NOT NULL,
+	"kind" text NOT NULL,
+	"reason" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"book" text NOT NULL,
+	"instrument_id" text,
+	"units" numeric NOT NULL,
+	"cost" numeric NOT NULL,
+	"currency" text,
+	"cash" numeric NOT NULL,
+	"ratio" numeric
+);
+--> statement-breakpoint
 CREATE TABLE "balances" (
 	"user_id" uuid NOT NULL,
 	"book" text NOT NULL,
@@ -159,6 +175,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "staff_sessions" ADD CONSTRAINT "staff_sessions_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "device_keys_by_user" ON "device_keys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "adjustments_by_user" ON "adjustments" USING btree ("user_id","at");--> statement-breakpoint
 CREATE INDEX "balances_by_instrument" ON "balances" USING btree ("asset","user_id") WHERE asset not in ('THB', 'USD');--> statement-breakpoint
 CREATE INDEX "entries_unsettled" ON "entries" USING btree ("user_id","settles_on") WHERE settles_on is not null and cause_kind <> 'buy';--> statement-breakpoint
 CREATE INDEX "notifications_inbox" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint
