@@ -50,6 +50,39 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_national_id_digest_unique" UNIQUE("national_id_digest")
 );
 --> statement-breakpoint
+CREATE TABLE "extra_holidays" (
+	"asset_class" text NOT NULL,
+	"day" date NOT NULL,
+	CONSTRAINT "extra_holidays_asset_class_day_pk" PRIMARY KEY("asset_class","day")
+);
+--> statement-breakpoint
+CREATE TABLE "instruments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"position" integer GENERATED ALWAYS AS IDENTITY (sequence name "instruments_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"symbol" text NOT NULL,
+	"name" text NOT NULL,
+	"name_th" text NOT NULL,
+	"asset_class" text NOT NULL,
+	"currency" text NOT NULL,
+	"risk_level" integer,
+	"lot_size" integer NOT NULL,
+	"min_amount" numeric,
+	"fee_rate" numeric,
+	"sector" text,
+	"sector_th" text,
+	"fund_house" text,
+	"fund_house_th" text,
+	"tax_type" text,
+	"cut_off" text,
+	"sell_cut_off" text,
+	"settlement_days" integer,
+	"coupon_rate" numeric,
+	"coupons_per_year" integer,
+	"maturity" date,
+	"control" text DEFAULT 'normal' NOT NULL,
+	"simulated" boolean NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "disclosure_acks" (
 	"user_id" uuid NOT NULL,
 	"topic" text NOT NULL,
@@ -125,6 +158,18 @@ CREATE TABLE "notifications" (
 	"subject" jsonb NOT NULL,
 	"read" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "corrections" (
+	"reference" text PRIMARY KEY NOT NULL,
+	"fingerprint" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "last_prices" (
+	"instrument_id" uuid PRIMARY KEY NOT NULL,
+	"price" numeric NOT NULL,
+	"previous_close" numeric NOT NULL,
+	"as_of" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "exchange_rates" (
