@@ -91,6 +91,11 @@ CREATE TABLE "disclosure_acks" (
 	CONSTRAINT "disclosure_acks_user_id_topic_version_pk" PRIMARY KEY("user_id","topic","version")
 );
 --> statement-breakpoint
+CREATE TABLE "intake_pauses" (
+	"asset_class" text PRIMARY KEY NOT NULL,
+	"paused_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "request_keys" (
 	"user_id" uuid NOT NULL,
 	"key" text NOT NULL,
@@ -165,6 +170,86 @@ CREATE TABLE "corrections" (
 	"fingerprint" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "fills" (
+	"asset_class" text NOT NULL,
+	"fill_id" text NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "fills_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"order_id" uuid NOT NULL,
+	"order_version" integer NOT NULL,
+	"user_id" uuid NOT NULL,
+	"book" text NOT NULL,
+	"instrument_id" uuid NOT NULL,
+	"side" text NOT NULL,
+	"quantity" numeric NOT NULL,
+	"currency" text NOT NULL,
+	"price" numeric NOT NULL,
+	"value" numeric NOT NULL,
+	"realised_gain" numeric,
+	"accrued_interest" numeric NOT NULL,
+	"fee" numeric NOT NULL,
+	"cash" numeric NOT NULL,
+	"rate_thb" numeric NOT NULL,
+	"trade_date" date NOT NULL,
+	"settles_on" date NOT NULL,
+	"filled_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "fills_asset_class_fill_id_pk" PRIMARY KEY("asset_class","fill_id")
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"book" text NOT NULL,
+	"instrument_id" uuid NOT NULL,
+	"asset_class" text NOT NULL,
+	"currency" text NOT NULL,
+	"side" text NOT NULL,
+	"type" text NOT NULL,
+	"limit_price" numeric,
+	"quantity" numeric,
+	"amount" numeric,
+	"hold_price" numeric,
+	"fee_rate" numeric NOT NULL,
+	"pay_rate" numeric NOT NULL,
+	"accrued_per_unit" numeric NOT NULL,
+	"filled_qty" numeric NOT NULL,
+	"filled_value" numeric NOT NULL,
+	"status" text NOT NULL,
+	"reason" jsonb,
+	"held" numeric NOT NULL,
+	"released" numeric NOT NULL,
+	"estimated_fee" numeric NOT NULL,
+	"fx_rate" numeric,
+	"nav_date" date,
+	"settles_on" date,
+	"send_at" timestamp with time zone,
+	"send_by" timestamp with time zone,
+	"cancel_requested" boolean NOT NULL,
+	"amend" jsonb,
+	"revision" integer NOT NULL,
+	"report" jsonb,
+	"history" jsonb NOT NULL,
+	"version" integer NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"closed_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "outbox" (
+	"asset_class" text NOT NULL,
+	"order_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"command" json NOT NULL,
+	CONSTRAINT "outbox_asset_class_order_id_kind_pk" PRIMARY KEY("asset_class","order_id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "venue_leases" (
+	"asset_class" text PRIMARY KEY NOT NULL,
+	"holder" uuid NOT NULL,
+	"epoch" bigint NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"fills_booked_until" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "last_prices" (
 	"instrument_id" uuid PRIMARY KEY NOT NULL,
 	"price" numeric NOT NULL,
@@ -225,6 +310,11 @@ CREATE INDEX "balances_by_instrument" ON "balances" USING btree ("asset","user_i
 CREATE INDEX "entries_unsettled" ON "entries" USING btree ("user_id","settles_on") WHERE settles_on is not null and cause_kind <> 'buy';--> statement-breakpoint
 CREATE INDEX "notifications_inbox" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not read;--> statement-breakpoint
+CREATE INDEX "fills_by_order" ON "fills" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "fills_by_user" ON "fills" USING btree ("user_id","filled_at","sequence");--> statement-breakpoint
+CREATE INDEX "orders_by_user" ON "orders" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "orders_live" ON "orders" USING btree ("user_id","id") WHERE closed_at is null;--> statement-breakpoint
+CREATE INDEX "orders_queued" ON "orders" USING btree ("send_at","id") WHERE send_at is not null;--> statement-breakpoint
 CREATE INDEX "staff_actions_by_subject" ON "staff_actions" USING btree ("subject","id");--> statement-breakpoint
 CREATE INDEX "throttles_by_reset" ON "throttles" USING btree ("resets_at");
 --> statement-breakpoint
@@ -240,4 +330,9 @@ FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();
 ALTER TABLE balances SET (fillfactor = 70);
 --> statement-breakpoint
 CREATE TRIGGER staff_actions_append_only BEFORE UPDATE OR DELETE ON staff_actions
+FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();
+--> statement-breakpoint
+ALTER TABLE orders SET (fillfactor = 70);
+--> statement-breakpoint
+CREATE TRIGGER fills_append_only BEFORE UPDATE OR DELETE ON fills
 FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();
