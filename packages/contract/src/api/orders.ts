@@ -44,7 +44,7 @@ export const orderSchema = z.object({
   limitPrice: decimalSchema.nullable(),
   /** While the order is live, the fee if all of it fills; afterwards, the fee charged. */
   fee: decimalSchema,
-  /** THB for one unit of `currency` when the order was placed. Null for THB. */
+  /** THB for one unit of `cashCurrency` when the order was placed. Null for THB. */
   fxRate: decimalSchema.nullable(),
   status: z.enum([
     'draft',

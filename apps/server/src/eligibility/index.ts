@@ -1,0 +1,3 @@
+import type { Feature, Foundation } from '../foundation';
+
+export const createEligibility = (_deps: Foundation): Feature => ({});

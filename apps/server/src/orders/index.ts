@@ -1,0 +1,3 @@
+import type { Feature, Foundation } from '../foundation';
+
+export const createOrders = (_deps: Foundation): Feature => ({});
