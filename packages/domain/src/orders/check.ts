@@ -1,5 +1,5 @@
 import { type CashCurrency, payCurrencyOf } from '../asset-class';
-import { dec, type Decimal, maxOf, type Numeric, ZERO } from '../decimal';
+import { type Decimal, type Numeric, ZERO } from '../decimal';
 import { formatMoney, formatQuantity } from '../format/number';
 import { checkConsent, checkEligibility, type Investor } from '../investor/eligibility';
 import { type Refusal, refusalOf } from '../refusal';
@@ -7,9 +7,7 @@ import { checkDraft, checkTradable } from './check-draft';
 import type { OrderDraft, TradeFacts } from './draft';
 import { estimateOrder, expectedSettlementDate, type OrderEstimate } from './estimate';
 import { payRateOf, thbRateOf } from './fx';
-
-/** Below this an order's value could round to nothing. */
-const SMALLEST_ORDER = dec('0.10');
+import { minimumOrderOf } from './instrument-terms';
 
 export interface OrderFacts extends TradeFacts {
   investor: Investor;
@@ -45,7 +43,7 @@ export function checkMinimum(
   { instrument }: Pick<TradeFacts, 'instrument'>,
   field: string,
 ): Refusal | null {
-  const minimum = maxOf(dec(instrument.minAmount ?? ZERO), SMALLEST_ORDER);
+  const minimum = minimumOrderOf(instrument);
   if (grossValue.gte(minimum)) return null;
   return refusalOf('below_minimum', { minimum: formatMoney(minimum, instrument.currency) }, field);
 }

@@ -1,5 +1,5 @@
 import type { AssetClass, Currency } from '../asset-class';
-import { dec, type Decimal, type Numeric } from '../decimal';
+import { dec, type Decimal, maxOf, type Numeric } from '../decimal';
 import type { Day } from '../time/day';
 import { CLASS_RULES } from './class-rules';
 
@@ -32,4 +32,11 @@ export function feeRateOf(instrument: Pick<InstrumentTerms, 'assetClass' | 'feeR
 export function quantityStep(instrument: Pick<InstrumentTerms, 'assetClass' | 'lotSize'>): Decimal {
   const { quantityDecimals } = CLASS_RULES[instrument.assetClass];
   return quantityDecimals === 0 ? dec(instrument.lotSize) : dec(`1e-${quantityDecimals}`);
+}
+
+/** Below this an order's value could round to nothing. */
+const SMALLEST_ORDER = dec('0.10');
+
+export function minimumOrderOf({ minAmount }: Pick<InstrumentTerms, 'minAmount'>): Decimal {
+  return minAmount ? maxOf(dec(minAmount), SMALLEST_ORDER) : SMALLEST_ORDER;
 }
