@@ -5,6 +5,7 @@ import {
   parseEmail,
   parseNationalId,
   parsePhone,
+  SUITABILITY_QUESTION_COUNT,
   withoutSeparators,
   type Parsed,
   type Refusal,
@@ -16,7 +17,6 @@ export const OTP_LENGTH = 6;
 export const PIN_LENGTH = 6;
 export const PIN_TRIES = 5;
 export const PASSWORD_MIN_LENGTH = 10;
-export const QUESTION_COUNT = 10;
 /** An answer is its score, from the most careful choice to the boldest. */
 export const ANSWER_SCORES = [1, 2, 3, 4] as const;
 
@@ -90,7 +90,7 @@ export const bankAccountInput = z
   });
 
 export const answerSchema = z.literal(ANSWER_SCORES);
-export const answersInput = z.array(answerSchema).length(QUESTION_COUNT);
+export const answersInput = z.array(answerSchema).length(SUITABILITY_QUESTION_COUNT);
 
 export type AnswerScore = z.infer<typeof answerSchema>;
 export type BankAccount = z.output<typeof bankAccountInput>;

@@ -1,3 +1,4 @@
+import { SUITABILITY_QUESTION_COUNT } from '@sft/domain';
 import { z } from 'zod';
 import { defineRoute } from '../route';
 import { instantSchema } from '../values';
@@ -11,7 +12,6 @@ import {
   otpInput,
   phoneInput,
   pinInput,
-  QUESTION_COUNT,
   wordsInput,
 } from './identity-fields';
 
@@ -50,7 +50,7 @@ export const kycDraftSchema = z.object({
     birthDate: z.string().max(64),
     address: z.string().max(ADDRESS_MAX_LENGTH),
   }),
-  answers: z.array(answerSchema.nullable()).length(QUESTION_COUNT),
+  answers: z.array(answerSchema.nullable()).length(SUITABILITY_QUESTION_COUNT),
   bank: z.object({ bankCode: bankCodeSchema, accountNumber: z.string().max(64) }),
 });
 
