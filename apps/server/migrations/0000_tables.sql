@@ -1,3 +1,14 @@
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "alerts_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"instrument_id" uuid NOT NULL,
+	"condition" text NOT NULL,
+	"price" numeric NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"fired_at" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "device_keys" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -103,6 +114,42 @@ CREATE TABLE "request_keys" (
 	"made_id" uuid,
 	"fingerprint" text,
 	CONSTRAINT "request_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "kyc_drafts" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"sealed" text NOT NULL,
+	"images" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "kyc_images" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"media_type" text NOT NULL,
+	"sealed" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "kyc_submissions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "kyc_submissions_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"status" text NOT NULL,
+	"sealed" text NOT NULL,
+	"images" jsonb NOT NULL,
+	"reviewer_id" uuid,
+	"reviewer_note" text,
+	"submitted_at" timestamp with time zone NOT NULL,
+	"decided_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "mandates" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "mandates_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"sealed" text NOT NULL,
+	"due_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "adjustments" (
@@ -300,11 +347,26 @@ CREATE TABLE "throttles" (
 	"resets_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "watchlist_items" (
+	"user_id" uuid NOT NULL,
+	"instrument_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	CONSTRAINT "watchlist_items_user_id_instrument_id_pk" PRIMARY KEY("user_id","instrument_id")
+);
+--> statement-breakpoint
 ALTER TABLE "device_keys" ADD CONSTRAINT "device_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_sessions" ADD CONSTRAINT "staff_sessions_staff_id_staff_members_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff_members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "alerts_of_user" ON "alerts" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "alerts_active_by_price" ON "alerts" USING btree ("instrument_id","condition","price") WHERE fired_at is null;--> statement-breakpoint
 CREATE INDEX "device_keys_by_user" ON "device_keys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "kyc_images_by_user" ON "kyc_images" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "kyc_queue" ON "kyc_submissions" USING btree ("status","sequence");--> statement-breakpoint
+CREATE INDEX "kyc_submissions_by_user" ON "kyc_submissions" USING btree ("user_id","kind","sequence");--> statement-breakpoint
+CREATE UNIQUE INDEX "kyc_one_pending" ON "kyc_submissions" USING btree ("user_id","kind") WHERE status = 'pending';--> statement-breakpoint
+CREATE INDEX "mandates_by_user" ON "mandates" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "mandates_due" ON "mandates" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
 CREATE INDEX "adjustments_by_user" ON "adjustments" USING btree ("user_id","at");--> statement-breakpoint
 CREATE INDEX "balances_by_instrument" ON "balances" USING btree ("asset","user_id") WHERE asset not in ('THB', 'USD');--> statement-breakpoint
 CREATE INDEX "entries_unsettled" ON "entries" USING btree ("user_id","settles_on") WHERE settles_on is not null and cause_kind <> 'buy';--> statement-breakpoint
@@ -316,7 +378,8 @@ CREATE INDEX "orders_by_user" ON "orders" USING btree ("user_id","id");--> state
 CREATE INDEX "orders_live" ON "orders" USING btree ("user_id","id") WHERE closed_at is null;--> statement-breakpoint
 CREATE INDEX "orders_queued" ON "orders" USING btree ("send_at","id") WHERE send_at is not null;--> statement-breakpoint
 CREATE INDEX "staff_actions_by_subject" ON "staff_actions" USING btree ("subject","id");--> statement-breakpoint
-CREATE INDEX "throttles_by_reset" ON "throttles" USING btree ("resets_at");
+CREATE INDEX "throttles_by_reset" ON "throttles" USING btree ("resets_at");--> statement-breakpoint
+CREATE INDEX "watchlist_items_watchers" ON "watchlist_items" USING btree ("instrument_id");
 --> statement-breakpoint
 CREATE FUNCTION refuse_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
