@@ -54,6 +54,10 @@ export const riskProfileFrom = (answers: AnswerScore[], now: Date) => ({
   riskScoredAt: now,
 });
 
+/** The application is in the user's hands: not yet sent, or sent back. */
+export const isApplying = ({ kycStatus }: UserRow) =>
+  kycStatus === 'draft' || kycStatus === 'rejected';
+
 function bankLinkOf({ bankCode, accountMasked, atsStatus }: UserRow): BankLink | null {
   return bankCode && accountMasked && atsStatus ? { bankCode, accountMasked, atsStatus } : null;
 }

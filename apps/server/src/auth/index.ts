@@ -10,7 +10,13 @@ import { serveProfile } from './profile-routes';
 import { users } from './schema';
 import { serveSignIn } from './sign-in-routes';
 
-export { accountChanged, riskProfileFrom, type AccountState, type UserRow } from './accounts';
+export {
+  accountChanged,
+  isApplying,
+  riskProfileFrom,
+  type AccountState,
+  type UserRow,
+} from './accounts';
 export { users } from './schema';
 export { sessionEnded } from './sessions';
 

@@ -2,7 +2,7 @@ import { routes } from '@sft/contract';
 import type { Contact } from '@sft/domain';
 import { isUniqueViolation, type Tx } from '../database';
 import { ApiError, type Api } from '../http';
-import { riskProfileFrom, type AccountChanges, type UserRow } from './accounts';
+import { isApplying, riskProfileFrom, type AccountChanges, type UserRow } from './accounts';
 import { wrongCode } from './codes';
 import type { AuthParts } from './parts';
 
@@ -44,8 +44,7 @@ export function serveProfile(api: Api, parts: AuthParts) {
     if (!(await codes.redeem('contact', to, code))) throw wrongCode();
     return change(userId, { [to.kind]: to.address }, (user) => {
       // A contact is a way to sign in, so once staff have seen the account only they may alter it.
-      const applying = user.kycStatus === 'draft' || user.kycStatus === 'rejected';
-      if (!applying || user[to.kind]) throw new ApiError(409, 'contact_fixed');
+      if (!isApplying(user) || user[to.kind]) throw new ApiError(409, 'contact_fixed');
     }).catch((error: unknown) => {
       throw isUniqueViolation(error) ? new ApiError(409, 'contact_taken', { field: 'to' }) : error;
     });

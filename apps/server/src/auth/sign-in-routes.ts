@@ -2,7 +2,7 @@ import { routes, type Session } from '@sft/contract';
 import type { Tx } from '../database';
 import { ApiError, type Api } from '../http';
 import { PASSWORD_ALLOWANCE } from '../throttle';
-import type { UserRow } from './accounts';
+import { isApplying, type UserRow } from './accounts';
 import { wrongCode } from './codes';
 import type { AuthParts } from './parts';
 
@@ -21,10 +21,10 @@ export function serveSignIn(api: Api, parts: AuthParts) {
   }
 
   /** An applicant with no ID on file has no money either, so the code alone will do. */
-  const ownsNationalId = ({ nationalIdDigest, kycStatus }: UserRow, nationalId: string) =>
-    nationalIdDigest
-      ? nationalIdDigest === parts.digestNationalId(nationalId)
-      : kycStatus === 'draft' || kycStatus === 'rejected';
+  const ownsNationalId = (user: UserRow, nationalId: string) =>
+    user.nationalIdDigest
+      ? user.nationalIdDigest === parts.digestNationalId(nationalId)
+      : isApplying(user);
 
   api.serve(routes.requestOtp, (call) => codes.send('sign_in', call.body.to, call));
 

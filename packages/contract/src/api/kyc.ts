@@ -1,10 +1,11 @@
-import { SUITABILITY_QUESTION_COUNT } from '@sft/domain';
+import { ageOn, SUITABILITY_QUESTION_COUNT, type Day } from '@sft/domain';
 import { z } from 'zod';
 import { defineRoute } from '../route';
-import { instantSchema } from '../values';
+import { instantSchema, refuseInput } from '../values';
 import { bankLinkSchema, kycStatusSchema } from './auth';
 import {
   answerSchema,
+  answersInput,
   bankAccountInput,
   bankCodeSchema,
   birthDateInput,
@@ -25,20 +26,40 @@ export const ONBOARDING_STEPS = [
 ] as const;
 export const KYC_IMAGE_KINDS = ['idCard', 'selfie'] as const;
 export const KYC_IMAGE_MAX_BYTES = 2 * 1024 * 1024;
-export const NAME_MAX_LENGTH = 100;
+/** The age of majority in Thailand. */
+export const MINIMUM_AGE = 20;
+export const NAME_MAX_LENGTH = 90;
 export const ADDRESS_MAX_LENGTH = 300;
 
 export const kycImageKindSchema = z.enum(KYC_IMAGE_KINDS);
 export const caseKindSchema = z.enum(['opening', 'phone_change', 'bank_change']);
 export const caseStatusSchema = z.enum(['pending', 'approved', 'rejected']);
 
-export const personalDetailsInput = z.object({
-  firstName: wordsInput(NAME_MAX_LENGTH),
-  lastName: wordsInput(NAME_MAX_LENGTH),
-  nationalId: nationalIdInput,
-  birthDate: birthDateInput,
-  address: wordsInput(ADDRESS_MAX_LENGTH),
-});
+const answeredInput = z
+  .array(answerSchema.nullable())
+  .transform(
+    (answers, context) =>
+      answersInput.safeParse(answers).data ??
+      refuseInput(context, { code: 'answers_required', params: {} }),
+  );
+
+/** What a draft must be to go for review. `today` is the date in Bangkok. */
+export const applicationInput = (today: Day) =>
+  z.object({
+    details: z.object({
+      firstName: wordsInput(NAME_MAX_LENGTH),
+      lastName: wordsInput(NAME_MAX_LENGTH),
+      nationalId: nationalIdInput,
+      birthDate: birthDateInput.transform((day, context) =>
+        ageOn(day, today) >= MINIMUM_AGE
+          ? day
+          : refuseInput(context, { code: 'under_age', params: { age: MINIMUM_AGE } }),
+      ),
+      address: wordsInput(ADDRESS_MAX_LENGTH),
+    }),
+    answers: answeredInput,
+    bank: bankAccountInput,
+  });
 
 /** The form as typed so far. It is checked when submitted, so that a slip never costs the draft. */
 export const kycDraftSchema = z.object({
@@ -145,7 +166,7 @@ export type KycImageKind = z.infer<typeof kycImageKindSchema>;
 export type KycImage = z.infer<typeof kycImageSchema>;
 export type CaseKind = z.infer<typeof caseKindSchema>;
 export type CaseStatus = z.infer<typeof caseStatusSchema>;
-export type PersonalDetails = z.output<typeof personalDetailsInput>;
+export type PersonalDetails = z.output<ReturnType<typeof applicationInput>>['details'];
 export type KycDraft = z.infer<typeof kycDraftSchema>;
 export type KycSubmission = z.infer<typeof kycSubmissionSchema>;
 export type KycState = z.infer<typeof kycStateSchema>;
