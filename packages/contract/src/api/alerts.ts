@@ -1,3 +1,4 @@
+import { parseNumber } from '@sft/domain';
 import { z } from 'zod';
 import { defineRoute } from '../route';
 import {
@@ -8,6 +9,7 @@ import {
   okSchema,
   pageOf,
   pageQuerySchema,
+  refuseInput,
 } from '../values';
 import { instrumentSchema } from './catalog';
 
@@ -17,7 +19,10 @@ export const MAX_ACTIVE_ALERTS = 50;
 export const alertRequestSchema = z.object({
   instrumentId: idSchema,
   condition: z.enum(['above', 'below']),
-  price: decimalSchema,
+  price: z.union([z.string(), z.number()]).transform((typed, context) => {
+    const price = parseNumber(String(typed), { maxDecimals: 4 });
+    return price.ok ? price.value.toString() : refuseInput(context, price.refusal);
+  }),
 });
 
 export const alertSchema = alertRequestSchema.extend({

@@ -1,3 +1,4 @@
+import { type AssetClass, CLASS_RULES } from '@sft/domain';
 import { z } from 'zod';
 import { defineRoute } from '../route';
 import {
@@ -25,7 +26,7 @@ export const instrumentSchema = z.object({
   riskLevel: z.number().int().min(1).max(8).nullable(),
   lotSize: z.number().int().positive(),
   minAmount: decimalSchema.nullable(),
-  /** A fraction of the value. Null takes the default of the class. */
+  /** A fraction of the value, tax included. Null takes the default of the class. */
   feeRate: decimalSchema.nullable(),
   sector: z.string().nullable(),
   sectorTh: z.string().nullable(),
@@ -87,7 +88,43 @@ export type TaxType = (typeof TAX_TYPES)[number];
 export type TradingControl = Instrument['control'];
 
 /** An instrument as a catalog source describes it, before the server adds its own state. */
-export type Listing = Omit<Instrument, 'id' | 'control' | 'available'>;
+export const listingSchema = instrumentSchema.omit({ id: true, control: true, available: true });
+export type Listing = z.infer<typeof listingSchema>;
+
+const CLASS_DEFAULTS: Record<AssetClass, Pick<Listing, 'currency' | 'lotSize'>> = {
+  th_stock: { currency: 'THB', lotSize: 100 },
+  us_stock: { currency: 'USD', lotSize: 1 },
+  hk_stock: { currency: 'HKD', lotSize: 100 },
+  crypto: { currency: 'THB', lotSize: 1 },
+  fund: { currency: 'THB', lotSize: 1 },
+  tax_fund: { currency: 'THB', lotSize: 1 },
+  offshore_fund: { currency: 'USD', lotSize: 1 },
+  bond: { currency: 'THB', lotSize: 1 },
+};
+
+/** A listing of which only the class and symbol are known. */
+export const blankListing = (assetClass: AssetClass, symbol: string): Listing => ({
+  ...CLASS_DEFAULTS[assetClass],
+  assetClass,
+  symbol,
+  name: symbol,
+  nameTh: symbol,
+  riskLevel: CLASS_RULES[assetClass].defaultRiskLevel,
+  minAmount: null,
+  feeRate: null,
+  sector: null,
+  sectorTh: null,
+  fundHouse: null,
+  fundHouseTh: null,
+  taxType: null,
+  cutOff: null,
+  sellCutOff: null,
+  settlementDays: null,
+  couponRate: null,
+  couponsPerYear: null,
+  maturity: null,
+  simulated: false,
+});
 
 export const catalogRoutes = {
   listInstruments: defineRoute({

@@ -26,6 +26,9 @@ export const quoteSchema = z.object({
   /** The exchange's trading signs, such as H, SP and XD. */
   signs: z.array(z.string()),
   halted: z.boolean(),
+  /** The venue's own lot and tick for this instrument, where it has sent them. */
+  lotSize: decimalSchema.nullable(),
+  tickSize: decimalSchema.nullable(),
 });
 
 const depthLevelSchema = z.object({ price: decimalSchema, quantity: decimalSchema });

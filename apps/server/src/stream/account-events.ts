@@ -1,0 +1,53 @@
+import { STREAM_CLOSE } from '@sft/contract';
+import { accountChanged, type Auth, sessionEnded } from '../auth';
+import type { Foundation } from '../foundation';
+import { notificationAdded, type Notifications } from '../notifications';
+import type { Clients } from './clients';
+
+export interface AccountEventDeps extends Foundation {
+  auth: Pick<Auth, 'accounts'>;
+  notifications: Notifications;
+}
+
+/** Passes what happens to a user's account, on any node, to that user's sockets on this one. */
+export function relayAccountEvents(deps: AccountEventDeps, clients: Clients): void {
+  const { events, database, auth, notifications } = deps;
+
+  /** Reads only for users who are connected here. If the read fails, they are told to catch up. */
+  function relay<Item extends { userId: string }>(tell: (items: Item[]) => Promise<void>) {
+    return async (items: Item[]) => {
+      const wanted = items.filter(({ userId }) => clients.has(userId));
+      if (wanted.length === 0) return;
+      await tell(wanted).catch((error: unknown) => {
+        const userIds = new Set(wanted.map(({ userId }) => userId));
+        clients.tell([...userIds].map((userId) => [userId, { type: 'resync' }]));
+        throw error;
+      });
+    };
+  }
+
+  events.subscribe(
+    notificationAdded,
+    relay(async (added) => {
+      const accounts = await auth.accounts(database, new Set(added.map(({ userId }) => userId)));
+      const found = await notifications.read(
+        added.map(({ id }) => id),
+        (userId) => accounts.get(userId)?.language ?? 'th',
+      );
+      clients.tell(
+        found.map((notification) => [notification.userId, { type: 'notification', notification }]),
+      );
+    }),
+  );
+
+  events.subscribe(accountChanged, (userIds) =>
+    clients.tell([...new Set(userIds)].map((userId) => [userId, { type: 'account_changed' }])),
+  );
+
+  events.subscribe(sessionEnded, (sessionIds) => {
+    const ended = new Set(sessionIds);
+    for (const { socket, principal } of clients.all()) {
+      if (ended.has(principal.sessionId)) socket.close(STREAM_CLOSE.unauthenticated);
+    }
+  });
+}
