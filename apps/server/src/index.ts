@@ -11,3 +11,5 @@ export { ApiError, type Api } from './http';
 export { MAIN_BOOK, mainAccount } from './ledger';
 export * from './server';
 export type { Settings } from './settings';
+export * from './operations';
+export { totpAt } from './staff';

@@ -35,6 +35,7 @@ export const requestRefusals = {
     en: 'This request was withdrawn and did not go through. Please start again.',
     th: 'คำขอนี้ถูกยกเลิกและไม่ได้ทำรายการ กรุณาทำรายการใหม่',
   },
+  clock_backwards: { en: 'The clock only moves forward.', th: 'เลื่อนเวลาได้เฉพาะไปข้างหน้า' },
   timeout: {
     en: 'The server is taking too long to answer.',
     th: 'ระบบตอบกลับช้ากว่าปกติ',

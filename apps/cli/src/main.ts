@@ -1,0 +1,26 @@
+import { OperationRefused } from '@sft/server';
+import { program } from 'commander';
+import { CommandError } from './command-error';
+import { sandboxCommand } from './commands/sandbox';
+import { serveCommand } from './commands/serve';
+import { simulatorCommand } from './commands/simulator';
+import { standinCommand } from './commands/standin';
+
+program
+  .name('stock-fund-trading')
+  .description('A multi-asset investment app, its backend and its staff console');
+
+for (const command of [sandboxCommand, standinCommand, serveCommand, simulatorCommand])
+  program.addCommand(command);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // A system error, such as a port in use, says all there is to say in its message.
+  const explained =
+    error instanceof CommandError ||
+    error instanceof OperationRefused ||
+    (error instanceof Error && 'code' in error && error.message !== '');
+  console.error(explained ? error.message : error);
+  process.exit(1);
+}
