@@ -29,7 +29,7 @@ export type LinkOptions = ({ role: 'market_data' } | { role: 'trading'; epoch: n
   /** A message was unreadable and skipped. It may have been a fill. */
   onMalformed?(): void;
   /** The platform has seen a newer epoch. The link is closed for good. */
-  onFenced?(): void;
+  onFenced?(newerEpoch: number | undefined): void;
 };
 
 export interface VenueLink {
@@ -85,9 +85,9 @@ export function openLink(deps: LinkDeps, options: LinkOptions): VenueLink {
         onOpen: () => logOn(opened, settle),
         onEvent: options.onEvent,
         onMalformed: () => options.onMalformed?.(),
-        onEnd(cause) {
+        onEnd(cause, newerEpoch) {
           settle();
-          sessionEnded(cause);
+          sessionEnded(cause, newerEpoch);
         },
       });
       session = opened;
@@ -112,7 +112,7 @@ export function openLink(deps: LinkDeps, options: LinkOptions): VenueLink {
       .catch(() => opened.end('no answer to the logon'));
   }
 
-  function sessionEnded(cause: string) {
+  function sessionEnded(cause: string, newerEpoch?: number) {
     const wasUp = loggedOn;
     session = null;
     loggedOn = false;
@@ -122,7 +122,7 @@ export function openLink(deps: LinkDeps, options: LinkOptions): VenueLink {
     if (fenced) close();
     else retryLater();
     if (wasUp) options.onDown?.();
-    if (fenced) options.onFenced?.();
+    if (fenced) options.onFenced?.(newerEpoch);
   }
 
   function retryLater() {

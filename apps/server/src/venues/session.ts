@@ -35,7 +35,7 @@ interface SessionOptions {
   onOpen(): void;
   onEvent(event: PlatformEvent): void;
   onMalformed(): void;
-  onEnd(cause: string): void;
+  onEnd(cause: string, newerEpoch?: number): void;
 }
 
 export type Session = ReturnType<typeof openSession>;
@@ -61,13 +61,13 @@ export function openSession(options: SessionOptions) {
     onClose: end,
   });
 
-  function end(cause: string) {
+  function end(cause: string, newerEpoch?: number) {
     if (state === 'ended') return;
     state = 'ended';
     outgoing = [];
     cancelBeat();
     connection.close();
-    options.onEnd(cause);
+    options.onEnd(cause, newerEpoch);
     for (const request of requests.values()) request.fail(new VenueFailure('disconnected'));
     requests.clear();
   }
@@ -104,7 +104,7 @@ export function openSession(options: SessionOptions) {
 
   function dispatch(message: FromPlatform) {
     try {
-      if (message.type === 'logged_out') end(message.reason);
+      if (message.type === 'logged_out') end(message.reason, message.epoch);
       else if (message.type === 'error' || 'replyTo' in message) settle(message);
       else options.onEvent(message);
     } catch (error) {

@@ -38,7 +38,7 @@ const pricesConfirmed = z.object({ type: z.literal('prices_confirmed'), at: wire
 const reference = z.object({
   type: z.literal('reference'),
   symbol: wireSymbol,
-  /** Quantities are multiples of this. */
+  /** The board lot. It is 1, and no limit, where fractions trade. */
   lotSize: wirePositive,
   ceiling: wirePositive.nullable(),
   floor: wirePositive.nullable(),

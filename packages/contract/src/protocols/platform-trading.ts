@@ -90,7 +90,7 @@ const orderUpdate = z.object({
 
 const fill = z.object({
   type: z.literal('fill'),
-  /** Unique within the venue. The same fill may be sent more than once. */
+  /** Unique within the order. The same fill may be sent more than once. */
   fillId: wireId,
   orderId: wireId,
   quantity: wirePositive,

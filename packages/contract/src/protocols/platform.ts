@@ -57,6 +57,8 @@ const sessionAnswers = [
 const loggedOut = z.object({
   type: z.literal('logged_out'),
   reason: z.enum(['bad_token', 'bad_version', 'stale_epoch', 'replaced', 'not_logged_on']),
+  /** With `stale_epoch`: the highest seen, which a database restored from a backup must pass. */
+  epoch: z.number().int().nonnegative().optional(),
 });
 
 /** A message that could not be read or served. The session goes on. */

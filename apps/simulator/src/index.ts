@@ -1,0 +1,10 @@
+export type { BankMode } from './bank';
+export * from './catalog';
+export type { Control } from './control/control';
+export { playScenario, readScenario, type Scenario } from './control/scenario';
+export { ScriptError } from './platform/script-error';
+export type { Wire } from './platform/sessions';
+export { SIMULATOR_MODES, type SimulatorMode } from './platform/trading/misbehaviour';
+export type { PlatformOrder } from './platform/trading/order';
+export { createVenue, type Venue } from './platform/venue';
+export { type Simulator, type SimulatorOptions, startSimulator } from './simulator';
