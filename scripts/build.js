@@ -43,7 +43,6 @@ await step('server', ['apps/server', 'apps/simulator', 'apps/cli'], async () => 
     },
   });
   copy('apps/server/migrations', 'dist/migrations');
-  copy('apps/server/disclosures', 'dist/disclosures');
 });
 
 await step('staff console', ['apps/console'], () => {

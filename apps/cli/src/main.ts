@@ -1,6 +1,8 @@
 import { OperationRefused } from '@sft/server';
 import { program } from 'commander';
 import { CommandError } from './command-error';
+import { adjustCommand } from './commands/adjust';
+import { controlCommands } from './commands/controls';
 import { sandboxCommand } from './commands/sandbox';
 import { serveCommand } from './commands/serve';
 import { simulatorCommand } from './commands/simulator';
@@ -10,8 +12,15 @@ program
   .name('stock-fund-trading')
   .description('A multi-asset investment app, its backend and its staff console');
 
-for (const command of [sandboxCommand, standinCommand, serveCommand, simulatorCommand])
-  program.addCommand(command);
+const commands = [
+  sandboxCommand,
+  standinCommand,
+  serveCommand,
+  simulatorCommand,
+  adjustCommand,
+  ...controlCommands,
+];
+for (const command of commands) program.addCommand(command);
 
 try {
   await program.parseAsync();

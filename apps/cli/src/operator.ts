@@ -17,7 +17,7 @@ export const operatorCommand = (name: string) =>
   new Command(name).option('--data <dir>', "use a stopped sandbox's folder, not DATABASE_URL");
 
 /** Who the record of operator commands names. */
-export const operatorName = () => `operator:${userInfo().username}`;
+export const operatorActor = () => ({ operator: userInfo().username });
 
 async function openStore({ data }: OperatorOptions) {
   if (data) {

@@ -6,6 +6,7 @@ export {
   openPostgres,
   type Database,
   type EmbeddedDatabase,
+  type Tx,
 } from './database';
 export { ApiError, type Api } from './http';
 export { MAIN_BOOK, mainAccount } from './ledger';

@@ -106,6 +106,12 @@ export const sandboxRoutes = {
     }),
     okSchema,
   ),
+  cancelAtPlatform: script(
+    'cancel',
+    'Have the platform cancel what is left of an order, unasked',
+    z.object({ orderId: idSchema }),
+    okSchema,
+  ),
   setPlatformMode: script(
     'platform',
     'Change how the platform behaves',

@@ -33,6 +33,7 @@ export function serveSandboxRoutes(api: Api, { backend, simulator, scripts, demo
   api.serve(routes.moveClock, ({ body }) => scripts.moveClock(new Date(body.now)));
   api.serve(routes.sendQuote, ({ body }) => scripts.run(() => platform.quote(body)));
   api.serve(routes.sendFill, ({ body }) => scripts.run(() => platform.fill(body)));
+  api.serve(routes.cancelAtPlatform, ({ body }) => scripts.run(() => platform.cancel(body)));
   api.serve(routes.setSigns, ({ body }) => scripts.run(() => platform.setSigns(body)));
   api.serve(routes.setPlatformMode, ({ body }) => scripts.run(() => platform.setMode(body.mode)));
   api.serve(routes.setRate, ({ body }) =>
