@@ -94,6 +94,12 @@ CREATE TABLE "instruments" (
 	"simulated" boolean NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "erasures" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"stage" text NOT NULL,
+	"due_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "disclosure_acks" (
 	"user_id" uuid NOT NULL,
 	"topic" text NOT NULL,
@@ -361,6 +367,7 @@ CREATE INDEX "alerts_of_user" ON "alerts" USING btree ("user_id","sequence");-->
 CREATE INDEX "alerts_active_by_price" ON "alerts" USING btree ("instrument_id","condition","price") WHERE fired_at is null;--> statement-breakpoint
 CREATE INDEX "device_keys_by_user" ON "device_keys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "erasures_due" ON "erasures" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "kyc_images_by_user" ON "kyc_images" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "kyc_queue" ON "kyc_submissions" USING btree ("status","sequence");--> statement-breakpoint
 CREATE INDEX "kyc_submissions_by_user" ON "kyc_submissions" USING btree ("user_id","kind","sequence");--> statement-breakpoint
