@@ -1,0 +1,3 @@
+export { ConfirmationSheet } from './ConfirmationSheet';
+export { UnsettledRequests } from './UnsettledRequests';
+export { useConfirmation, useMoneyRequest, type ConfirmedRequest } from './use-confirmation';

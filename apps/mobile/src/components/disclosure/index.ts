@@ -1,0 +1,2 @@
+export { DisclosureBody } from './DisclosureBody';
+export { DisclosureSheet } from './DisclosureSheet';

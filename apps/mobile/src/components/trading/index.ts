@@ -1,0 +1,9 @@
+export {
+  countOf,
+  quantityText,
+  sizeText,
+  termsText,
+  type OrderSize,
+  type Traded,
+} from './order-text';
+export { TradingSigns } from './TradingSigns';

@@ -1,0 +1,48 @@
+import type { Order } from '@sft/contract';
+import {
+  CLASS_RULES,
+  faceValueOf,
+  formatMoney,
+  formatQuantity,
+  isStockClass,
+  ONE,
+  type Numeric,
+} from '@sft/domain';
+import { formatUnitPrice } from '@/components/finance';
+import type { Translate } from '@/i18n';
+
+export type Traded = Pick<Order, 'symbol' | 'assetClass' | 'currency'>;
+
+/** A quantity as its market counts it: a bond by its face value. */
+export function countOf({ assetClass }: Traded, quantity: Numeric): Numeric {
+  return CLASS_RULES[assetClass].entry === 'face_value' ? faceValueOf(quantity) : quantity;
+}
+
+/** "100 shares", "0.05 BTC", "80.9998 units", "฿10,000 face value" */
+export function quantityText(t: Translate, traded: Traded, quantity: Numeric): string {
+  const { assetClass, symbol } = traded;
+  const count = formatQuantity(countOf(traded, quantity));
+  if (assetClass === 'crypto') return `${count} ${symbol}`;
+  if (assetClass === 'bond') return t('orders.faceValue', { count });
+  const unit = isStockClass(assetClass) ? 'share' : 'unit';
+  return t(`orders.${unit}${ONE.eq(quantity) ? '' : 's'}`, { count });
+}
+
+export interface OrderSize {
+  type: Order['type'];
+  quantity?: Numeric | null;
+  amount?: Numeric | null;
+  limitPrice?: Numeric | null;
+}
+
+export function sizeText(t: Translate, traded: Traded, { quantity, amount }: OrderSize): string {
+  return amount ? formatMoney(amount, traded.currency) : quantityText(t, traded, quantity ?? '0');
+}
+
+/** "100 shares at ฿20.00", "100 shares at market", "฿1,000.00" */
+export function termsText(t: Translate, traded: Traded, order: OrderSize): string {
+  const size = sizeText(t, traded, order);
+  if (order.type === 'amount') return size;
+  const price = formatUnitPrice(order.limitPrice ?? '0', traded.currency);
+  return t(`orders.at_${order.type}`, { size, price });
+}

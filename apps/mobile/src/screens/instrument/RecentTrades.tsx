@@ -1,0 +1,69 @@
+import type { Instrument, Trade } from '@sft/contract';
+import { formatPrice, formatQuantity, formatTime } from '@sft/domain';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useBookPart } from '@/api/stream';
+import { countOf } from '@/components/trading';
+import { Figure, Section, Text } from '@/components/ui';
+import { useT } from '@/i18n';
+
+const SHOWN_TRADES = 8;
+
+const tones = { buy: 'gain', sell: 'loss', auction: 'ink-soft' } as const;
+
+export function RecentTrades({ instrument }: { instrument: Instrument }) {
+  const t = useT();
+  const count = useBookPart(instrument, ({ trades }) => Math.min(trades.length, SHOWN_TRADES)) ?? 0;
+  return (
+    <Section title={t('instrument.recentTrades')}>
+      {count === 0 ? (
+        <Text tone="ink-quiet">{t('instrument.noTrades')}</Text>
+      ) : (
+        <View testID="recent-trades">
+          <View className="flex-row pb-1">
+            {COLUMNS.map(({ name, className }) => (
+              <Text key={name} variant="fine" tone="ink-quiet" className={className}>
+                {t(`instrument.${name}`)}
+              </Text>
+            ))}
+          </View>
+          {Array.from({ length: count }, (_, index) => (
+            <TradeRow key={index} instrument={instrument} index={index} />
+          ))}
+        </View>
+      )}
+    </Section>
+  );
+}
+
+const COLUMNS = [
+  { name: 'time', className: 'w-[24%]' },
+  { name: 'side', className: 'w-[16%]' },
+  { name: 'volume', className: 'w-[28%] text-right' },
+  { name: 'price', className: 'w-[32%] text-right' },
+] as const;
+const [TIME, SIDE, VOLUME, PRICE] = COLUMNS;
+
+const TradeRow = memo(function TradeRow(props: { instrument: Instrument; index: number }) {
+  const { instrument, index } = props;
+  const t = useT();
+  const trade: Trade | undefined = useBookPart(instrument, ({ trades }) => trades[index]);
+  if (!trade) return null;
+  const side = trade.side ?? 'auction';
+  return (
+    <View accessible className="flex-row items-center border-t border-rule py-1.5">
+      <Figure size="note" tone="ink-quiet" className={TIME.className}>
+        {formatTime(trade.at, { seconds: true })}
+      </Figure>
+      <Text variant="label" tone={tones[side]} className={SIDE.className}>
+        {t(side === 'auction' ? 'instrument.auction' : `orders.${side}`)}
+      </Text>
+      <Figure size="note" tone="ink-soft" className={VOLUME.className}>
+        {formatQuantity(countOf(instrument, trade.quantity))}
+      </Figure>
+      <Figure size="note" className={PRICE.className}>
+        {formatPrice(trade.price)}
+      </Figure>
+    </View>
+  );
+});

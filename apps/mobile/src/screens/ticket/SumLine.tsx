@@ -1,0 +1,33 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Figure, Text } from '@/components/ui';
+import type { Line } from './estimate-lines';
+
+/** A close-set row for above the keypad. A tick draws again only the lines whose text it changes. */
+export const SumLine = memo(function SumLine(props: Line & { strong?: boolean }) {
+  const { id, label, value, words, strong } = props;
+  return (
+    <View
+      accessible
+      testID={`line-${id}`}
+      className="flex-row items-center justify-between gap-item"
+    >
+      <Text
+        variant={strong ? 'row' : 'note'}
+        tone={strong ? 'ink' : 'ink-quiet'}
+        className="shrink"
+      >
+        {label}
+      </Text>
+      {words ? (
+        <Text variant="label" tone="ink-soft">
+          {value}
+        </Text>
+      ) : (
+        <Figure size={strong ? 'row' : 'note'} tone={strong ? 'ink' : 'ink-soft'}>
+          {value}
+        </Figure>
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,126 @@
+import { ApiFailure } from '@sft/client';
+import { checkConsent, formatWeekdayTime, orderWarnings } from '@sft/domain';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { refreshSubjects } from '@/api/cache';
+import { useMoneyGate } from '@/api/hooks/money-gate';
+import { placeOrder } from '@/api/hooks/orders';
+import { ConfirmationSheet, useMoneyRequest } from '@/components/confirmation';
+import { DisclosureSheet } from '@/components/disclosure';
+import { GateBanner, instrumentName } from '@/components/finance';
+import { termsText, TradingSigns } from '@/components/trading';
+import { Banner, Button, Checkbox, Header, Screen, Text, useBackKey } from '@/components/ui';
+import { useFailureText, useLanguage, useT } from '@/i18n';
+import { useAppNavigation } from '@/navigation/hooks';
+import { orderBody } from './order-body';
+import { ReviewFigures } from './ReviewFigures';
+import type { TicketForm } from './use-ticket-form';
+
+export function TicketReview({ form, onBack }: { form: TicketForm; onBack: () => void }) {
+  const t = useT();
+  const language = useLanguage();
+  const failureText = useFailureText();
+  const navigation = useAppNavigation();
+  const block = useMoneyGate('trade');
+  const [disclosing, setDisclosing] = useState(false);
+  const request = useMoneyRequest({
+    kind: 'order',
+    send: ({ confirmation, key }) => placeOrder(orderBody(form, confirmation), key),
+    onDone: ({ id }) => navigation.replace('OrderStatus', { orderId: id }),
+  });
+  const goBack = () => request.busy || onBack();
+  useBackKey(true, goBack);
+
+  // The server refused what these facts allowed, so they are out of date.
+  useEffect(() => {
+    if (request.error instanceof ApiFailure) {
+      void refreshSubjects('me', 'disclosures', 'portfolio', 'cash', 'instruments');
+    }
+  }, [request.error]);
+
+  const { facts, draft, estimate } = form;
+  const { instrument, investor } = facts;
+  // The order's own hold can arrive before its reply, and would look like a lack of cash.
+  const obstacle = request.busy || request.sheet.open ? null : form.obstacle;
+  const failure = request.error ?? obstacle;
+  const consent = checkConsent(investor, instrument, { ...draft, acceptRisk: false });
+  const riskNotice = consent?.code === 'risk_ack_required' ? consent : null;
+  const heading = `${t(`orders.${draft.side}`)} ${instrument.symbol}`;
+  const terms = termsText(t, instrument, draft);
+
+  return (
+    <Screen
+      dark
+      testID="ticket-review"
+      header={<Header title={t('ticket.reviewTitle')} onBack={goBack} />}
+      footer={
+        <>
+          {block ? (
+            <GateBanner block={block} />
+          ) : (
+            failure && <Banner tone="loss" message={failureText(failure)} />
+          )}
+          {riskNotice && (
+            <View className="rounded-panel bg-caution-wash px-4 pt-3">
+              <Text variant="note" tone="ink-soft">
+                {failureText(riskNotice)}
+              </Text>
+              <Checkbox
+                label={t('ticket.understand')}
+                checked={draft.acceptRisk === true}
+                onChange={form.setAcceptRisk}
+              />
+            </View>
+          )}
+          <View className="flex-row gap-2">
+            <Button
+              label={t('ui.edit')}
+              variant="secondary"
+              className="flex-1"
+              disabled={request.busy}
+              onPress={onBack}
+            />
+            <Button
+              label={t(`ticket.confirm_${draft.side}`)}
+              className="flex-[2]"
+              busy={request.busy}
+              disabled={!!block || !!obstacle || (!!riskNotice && !draft.acceptRisk)}
+              onPress={investor.disclosureAcked ? request.start : () => setDisclosing(true)}
+            />
+          </View>
+        </>
+      }
+    >
+      <View>
+        <Text variant="title" tone={draft.side === 'buy' ? 'gain' : 'loss'}>
+          {heading}
+        </Text>
+        <Text variant="section">{terms}</Text>
+        <Text variant="note" tone="ink-quiet">
+          {instrumentName(instrument, language)}
+        </Text>
+      </View>
+      <TradingSigns instrument={instrument} />
+      {orderWarnings(draft, facts).map((warning) => (
+        <Banner key={warning.code} tone="caution" message={failureText(warning)} />
+      ))}
+      {estimate?.queuedUntil && (
+        <Banner
+          tone="link"
+          title={t('orders.state_queued')}
+          message={t('orders.why_queued', {
+            time: formatWeekdayTime(estimate.queuedUntil, language),
+          })}
+        />
+      )}
+      {estimate && <ReviewFigures draft={draft} estimate={estimate} facts={facts} />}
+      <DisclosureSheet
+        topics={[instrument.assetClass]}
+        open={disclosing}
+        onClose={() => setDisclosing(false)}
+        onAccepted={request.start}
+      />
+      <ConfirmationSheet request={request} summary={`${heading} · ${terms}`} />
+    </Screen>
+  );
+}
