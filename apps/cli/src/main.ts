@@ -6,6 +6,7 @@ import { controlCommands } from './commands/controls';
 import { sandboxCommand } from './commands/sandbox';
 import { serveCommand } from './commands/serve';
 import { simulatorCommand } from './commands/simulator';
+import { staffCommand } from './commands/staff';
 import { standinCommand } from './commands/standin';
 
 program
@@ -18,6 +19,7 @@ const commands = [
   serveCommand,
   simulatorCommand,
   adjustCommand,
+  staffCommand,
   ...controlCommands,
 ];
 for (const command of commands) program.addCommand(command);

@@ -1,3 +1,4 @@
 export * from './databases';
 export * from './standin';
 export * from './processes';
+export * from './applicant';
