@@ -1,7 +1,7 @@
 import { CLOSING_STEPS, routes, type ClosingChecklist, type ClosingStep } from '@sft/contract';
 import { addMonths, bangkokDay, DAY_MS, instantAt } from '@sft/domain';
 import { and, eq, lte } from 'drizzle-orm';
-import type { Auth } from '../auth';
+import type { Auth, UserRow } from '../auth';
 import type { Session, Tx } from '../database';
 import type { Feature, Foundation } from '../foundation';
 import { ApiError } from '../http';
@@ -36,6 +36,9 @@ export interface DeletionDeps extends Foundation<{ retentionYears?: number }> {
 export function createDeletion(deps: DeletionDeps): Feature {
   const { database, clock, auth, kyc, ledger } = deps;
   const { retentionYears = DEFAULT_RETENTION_YEARS } = deps.settings;
+
+  /** Somebody who was never approved was never a customer, so no record need be kept. */
+  const yearsKeptFor = (user: UserRow) => (user.kycStatus === 'approved' ? retentionYears : 0);
 
   async function checklistOf(session: Session, userId: string): Promise<ClosingChecklist> {
     const balances = await ledger.balancesOf(session, [userId]);
@@ -123,8 +126,7 @@ export function createDeletion(deps: DeletionDeps): Feature {
     }
 
     if (due.stage === 'personal') await erasePersonal(tx, userId);
-    // Somebody who was never approved was never a customer, so no record need be kept.
-    const years = user.kycStatus === 'approved' ? retentionYears : 0;
+    const years = yearsKeptFor(user);
     const keptUntil = instantAt(addMonths(bangkokDay(user.deletionRequestedAt ?? now), years * 12));
     if (keptUntil > now) {
       await tx.orm.update(erasures).set({ stage: 'retained', dueAt: keptUntil }).where(ofUser);
@@ -138,7 +140,7 @@ export function createDeletion(deps: DeletionDeps): Feature {
     routes(api) {
       api.serve(routes.getClosingChecklist, async ({ userId }) => ({
         checklist: await checklistOf(database, userId),
-        retentionYears,
+        retentionYears: yearsKeptFor(await auth.readUser(database, userId)),
       }));
 
       api.serve(routes.requestDeletion, async ({ userId, body: { confirmation } }) => {

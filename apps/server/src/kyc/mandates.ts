@@ -3,6 +3,7 @@ import type { BankLink } from '@sft/contract';
 import type { BankMandate, BankMandateRequest } from '@sft/contract/protocols';
 import { maskAccountNumber, MINUTE_MS } from '@sft/domain';
 import { and, desc, eq, inArray, lte, ne } from 'drizzle-orm';
+import { accountChanged } from '../auth';
 import { BankUnavailable } from '../bank';
 import type { Session, Tx } from '../database';
 import { ApiError } from '../http';
@@ -17,7 +18,7 @@ type Mandate = typeof mandates.$inferSelect;
 export type Mandates = ReturnType<typeof createMandates>;
 
 /** Puts accounts to the bank's automatic transfer system, and keeps the user's link in step. */
-export function createMandates({ database, clock, log, auth, bank, secrets }: KycContext) {
+export function createMandates({ database, clock, events, log, auth, bank, secrets }: KycContext) {
   const asking = new Set<Promise<void>>();
   const requestOf = ({ userId, sealed }: Mandate) =>
     secrets.openJson<BankMandateRequest>(userId, sealed);
@@ -61,7 +62,7 @@ export function createMandates({ database, clock, log, auth, bank, secrets }: Ky
       .where(eq(mandates.id, id));
     const oldLinkStands =
       answer.status === 'failed' && asked.status === 'requested' && user.atsStatus === 'active';
-    if (oldLinkStands) return;
+    if (oldLinkStands) return events.publish(tx, accountChanged, [userId]);
     await auth.updateUser(tx, userId, {
       ...describe(requestOf(asked)),
       atsStatus: answer.status,

@@ -1,7 +1,7 @@
 import { routes, type KycCase, type KycDecision } from '@sft/contract';
 import { and, desc, eq, gt, lt } from 'drizzle-orm';
 import { z } from 'zod';
-import { users } from '../auth';
+import { accountChanged, users } from '../auth';
 import { isUniqueViolation, type Tx } from '../database';
 import { ApiError, pageFrom, readCursor, type Api } from '../http';
 import { staffMembers } from '../staff';
@@ -11,7 +11,7 @@ import { kycSubmissions as cases } from './schema';
 import { fullName, type Submission } from './submissions';
 
 export function serveReviewers(api: Api, parts: KycParts) {
-  const { database, clock, auth, staff, drafts, images, submissions, mandates } = parts;
+  const { database, clock, events, auth, staff, drafts, images, submissions, mandates } = parts;
 
   async function findCase(id: string) {
     const [found] = await database.orm
@@ -76,6 +76,7 @@ export function serveReviewers(api: Api, parts: KycParts) {
       .returning();
     if (!decided) throw new ApiError(409, 'case_decided');
     await (approved ? approve : reject)(tx, decided);
+    events.publish(tx, accountChanged, [userId]);
     await staff.record(tx, {
       staffId,
       action: `kyc.${verdict.decision}`,

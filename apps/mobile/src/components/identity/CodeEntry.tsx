@@ -1,0 +1,65 @@
+import type { OtpSent } from '@sft/contract';
+import { formatPhone } from '@sft/domain';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { SandboxCode } from '@/components/finance';
+import { Button, OtpEntry, Text } from '@/components/ui';
+import { useFailureText, useT } from '@/i18n';
+
+/** Counts by the clock, as timers stop while the user is away reading the code. */
+function useSecondsSince(startedAtMs: number): number {
+  const [nowMs, setNowMs] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNowMs(Date.now()), 1000);
+    return () => clearInterval(timer);
+  }, []);
+  return Math.max(0, Math.floor((nowMs - startedAtMs) / 1000));
+}
+
+interface CodeEntryProps {
+  sent: OtpSent;
+  /** The mutation that sent the code; it is called again for a new one. */
+  sender: { mutate: (to: string) => void; isPending: boolean; error: unknown; submittedAt: number };
+  onFilled: (code: string) => void;
+  busy?: boolean;
+  error?: unknown;
+}
+
+/** Where the code went, its six boxes, and a way to ask for another. */
+export function CodeEntry({ sent, sender, onFilled, busy, error }: CodeEntryProps) {
+  const t = useT();
+  const failureText = useFailureText();
+  const [code, setCode] = useState('');
+  const [submitted, setSubmitted] = useState('');
+  const seconds = sent.resendAfterSeconds - useSecondsSince(sender.submittedAt);
+  const failure = sender.error ?? error;
+
+  function submit(filled: string) {
+    setCode('');
+    if (busy) return;
+    setSubmitted(filled);
+    onFilled(filled);
+  }
+
+  return (
+    <View className="gap-4">
+      <Text tone="ink-quiet">{t('kyc.codeSent', { to: formatPhone(sent.to) })}</Text>
+      <OtpEntry
+        label={t('kyc.code')}
+        value={busy ? submitted : code}
+        onChange={setCode}
+        onFilled={submit}
+        error={failure ? failureText(failure) : undefined}
+      />
+      <SandboxCode key={sender.submittedAt} to={sent.to} onUse={submit} />
+      <Button
+        variant="text"
+        size="small"
+        label={seconds > 0 ? t('kyc.resendIn', { seconds }) : t('kyc.resend')}
+        disabled={seconds > 0}
+        busy={sender.isPending || busy}
+        onPress={() => sender.mutate(sent.to)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,10 @@
+export { BankAccountFields } from './BankAccountFields';
+export { CodeEntry } from './CodeEntry';
+export { FailureBanner } from './FailureBanner';
+export { NewPasswordField } from './NewPasswordField';
+export { NewPinPad } from './NewPinPad';
+export { PageTitle } from './PageTitle';
+export { Question } from './Question';
+export { RiskCard, riskLevelName } from './RiskCard';
+export { useFormCheck } from './use-form-check';
+export { usePinRequest } from './use-pin-request';
