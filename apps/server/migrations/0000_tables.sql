@@ -303,6 +303,54 @@ CREATE TABLE "venue_leases" (
 	"fills_booked_until" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "plan_events" (
+	"plan_id" uuid NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "plan_events_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"kind" text NOT NULL,
+	"amount" numeric,
+	"at" timestamp with time zone NOT NULL,
+	CONSTRAINT "plan_events_plan_id_sequence_pk" PRIMARY KEY("plan_id","sequence")
+);
+--> statement-breakpoint
+CREATE TABLE "plan_models" (
+	"id" text PRIMARY KEY NOT NULL,
+	"risk_level" integer NOT NULL,
+	"name" text NOT NULL,
+	"name_th" text NOT NULL,
+	"min_amount" numeric NOT NULL,
+	"weights" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "plan_values" (
+	"plan_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"value" numeric NOT NULL,
+	"gain" numeric NOT NULL,
+	CONSTRAINT "plan_values_plan_id_day_pk" PRIMARY KEY("plan_id","day")
+);
+--> statement-breakpoint
+CREATE TABLE "plans" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "plans_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"model_id" text NOT NULL,
+	"theme_id" uuid,
+	"name" jsonb NOT NULL,
+	"risk_level" integer NOT NULL,
+	"weights" jsonb NOT NULL,
+	"initial_amount" numeric NOT NULL,
+	"monthly_amount" numeric,
+	"contributed" numeric NOT NULL,
+	"returned" numeric NOT NULL,
+	"status" text NOT NULL,
+	"step" text NOT NULL,
+	"next_rebalance" date NOT NULL,
+	"sold_on" date,
+	"due_at" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL,
+	"closed_at" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "last_prices" (
 	"instrument_id" uuid PRIMARY KEY NOT NULL,
 	"price" numeric NOT NULL,
@@ -384,6 +432,9 @@ CREATE INDEX "fills_by_user" ON "fills" USING btree ("user_id","filled_at","sequ
 CREATE INDEX "orders_by_user" ON "orders" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "orders_live" ON "orders" USING btree ("user_id","id") WHERE closed_at is null;--> statement-breakpoint
 CREATE INDEX "orders_queued" ON "orders" USING btree ("send_at","id") WHERE send_at is not null;--> statement-breakpoint
+CREATE INDEX "plans_by_user" ON "plans" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "plans_due" ON "plans" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
+CREATE INDEX "plans_in_progress" ON "plans" USING btree ("id") WHERE step <> 'rest';--> statement-breakpoint
 CREATE INDEX "staff_actions_by_subject" ON "staff_actions" USING btree ("subject","id");--> statement-breakpoint
 CREATE INDEX "throttles_by_reset" ON "throttles" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "watchlist_items_watchers" ON "watchlist_items" USING btree ("instrument_id");
