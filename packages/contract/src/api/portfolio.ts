@@ -86,8 +86,8 @@ export const portfolioSchema = z.object({
   asOf: instantSchema,
 });
 
-/** One fill. */
-export const statementLineSchema = z.object({
+const fillLineSchema = z.object({
+  kind: z.literal('fill'),
   id: z.string(),
   orderId: idSchema,
   planId: idSchema.nullable(),
@@ -109,6 +109,36 @@ export const statementLineSchema = z.object({
   settled: z.boolean(),
 });
 
+/** What the operator posted: a dividend, a split or a correction. */
+const adjustmentLineSchema = z.object({
+  kind: z.literal('adjustment'),
+  id: z.string(),
+  planId: idSchema.nullable(),
+  adjustment: z.enum([
+    'cash',
+    'units',
+    'dividend',
+    'coupon',
+    'split',
+    'maturity',
+    'delisting',
+    'odd_lot',
+  ]),
+  reason: z.string(),
+  instrumentId: idSchema.nullable(),
+  symbol: z.string().nullable(),
+  /** Signed, as is `cash`. */
+  units: decimalSchema,
+  cashCurrency: cashCurrencySchema.nullable(),
+  cash: decimalSchema,
+  at: instantSchema,
+});
+
+export const statementLineSchema = z.discriminatedUnion('kind', [
+  fillLineSchema,
+  adjustmentLineSchema,
+]);
+
 export type Holding = z.infer<typeof holdingSchema>;
 export type CashAccount = z.infer<typeof cashAccountSchema>;
 export type Portfolio = z.infer<typeof portfolioSchema>;
@@ -126,7 +156,8 @@ export const portfolioRoutes = {
     method: 'GET',
     path: '/statement',
     access: 'investor',
-    summary: 'Fills with their fees, realised gains and settlement dates, newest first',
+    summary:
+      'Fills with their fees, realised gains and settlement dates, and adjustments, newest first',
     query: pageQuerySchema.extend({
       /** Bangkok days, both included. */
       from: dateSchema.optional(),

@@ -1,0 +1,3 @@
+import type { Feature, Foundation } from '../foundation';
+
+export const createPlans = (_deps: Foundation): Feature => ({});
