@@ -245,7 +245,7 @@ CREATE TABLE "fills" (
 	"trade_date" date NOT NULL,
 	"settles_on" date NOT NULL,
 	"filled_at" timestamp with time zone NOT NULL,
-	CONSTRAINT "fills_asset_class_fill_id_pk" PRIMARY KEY("asset_class","fill_id")
+	CONSTRAINT "fills_order_id_fill_id_pk" PRIMARY KEY("order_id","fill_id")
 );
 --> statement-breakpoint
 CREATE TABLE "orders" (
@@ -427,7 +427,6 @@ CREATE INDEX "balances_by_instrument" ON "balances" USING btree ("asset","user_i
 CREATE INDEX "entries_unsettled" ON "entries" USING btree ("user_id","settles_on") WHERE settles_on is not null and cause_kind <> 'buy';--> statement-breakpoint
 CREATE INDEX "notifications_inbox" ON "notifications" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not read;--> statement-breakpoint
-CREATE INDEX "fills_by_order" ON "fills" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "fills_by_user" ON "fills" USING btree ("user_id","filled_at","sequence");--> statement-breakpoint
 CREATE INDEX "orders_by_user" ON "orders" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "orders_live" ON "orders" USING btree ("user_id","id") WHERE closed_at is null;--> statement-breakpoint
