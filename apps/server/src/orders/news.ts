@@ -161,6 +161,9 @@ function decide(step: Step, news: News): Step | null {
 /** What the news makes of the order; null when nothing. The caller leaves out repeated fills. */
 export function applyNews(order: OrderRow, news: News, now: Date): Step | null {
   const step = decide(beginStep(order, now), news);
-  if (step && isLive(step.order.status) && isComplete(step.order)) finish(step, 'fill_all');
+  if (!step || !isLive(step.order.status) || !isComplete(step.order)) return step;
+  // Fills beyond the old quantity show that the venue took the amend.
+  if (dec(step.order.filledQty).gt(step.order.quantity ?? ZERO)) adoptAmend(step);
+  finish(step, 'fill_all');
   return step;
 }

@@ -95,7 +95,11 @@ export function place(
   return step;
 }
 
-/** A queued order's time has come: it goes out on today's terms, or waits again. */
+/** Its session passed while no node was running, or was called off. */
+export const requeue = (order: OrderRow, sendAt: Date, now: Date): Step =>
+  beginStep({ ...order, sendAt }, now);
+
+/** A queued order goes out on today's terms. */
 export function leaveQueue(
   order: OrderRow,
   instrument: Instrument,
@@ -104,7 +108,7 @@ export function leaveQueue(
 ): Step {
   const step = beginStep({ ...order, ...termsOf(estimate) }, now);
   queueOrSend(step, instrument, estimate);
-  if (!step.order.sendAt) record(step, { kind: 'sent' });
+  record(step, { kind: 'sent' });
   return step;
 }
 

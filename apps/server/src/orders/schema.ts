@@ -127,8 +127,7 @@ export const fills = pgTable(
     filledAt: instant('filled_at').notNull(),
   },
   (table) => [
-    primaryKey({ columns: [table.assetClass, table.fillId] }),
-    index('fills_by_order').on(table.orderId),
+    primaryKey({ columns: [table.orderId, table.fillId] }),
     index('fills_by_user').on(table.userId, table.filledAt, table.sequence),
   ],
 );

@@ -2,16 +2,18 @@ import { STREAM_CLOSE } from '@sft/contract';
 import { accountChanged, type Auth, sessionEnded } from '../auth';
 import type { Foundation } from '../foundation';
 import { notificationAdded, type Notifications } from '../notifications';
+import { orderChanged, type Orders } from '../orders';
 import type { Clients } from './clients';
 
 export interface AccountEventDeps extends Foundation {
   auth: Pick<Auth, 'accounts'>;
   notifications: Notifications;
+  orders: Pick<Orders, 'read'>;
 }
 
 /** Passes what happens to a user's account, on any node, to that user's sockets on this one. */
 export function relayAccountEvents(deps: AccountEventDeps, clients: Clients): void {
-  const { events, database, auth, notifications } = deps;
+  const { events, database, auth, notifications, orders } = deps;
 
   /** Reads only for users who are connected here. If the read fails, they are told to catch up. */
   function relay<Item extends { userId: string }>(tell: (items: Item[]) => Promise<void>) {
@@ -26,13 +28,28 @@ export function relayAccountEvents(deps: AccountEventDeps, clients: Clients): vo
     };
   }
 
+  async function languagesOf(items: { userId: string }[]) {
+    const accounts = await auth.accounts(database, new Set(items.map(({ userId }) => userId)));
+    return (userId: string) => accounts.get(userId)?.language ?? 'th';
+  }
+
+  events.subscribe(
+    orderChanged,
+    relay(async (changed) => {
+      const found = await orders.read(
+        changed.map(({ id }) => id),
+        await languagesOf(changed),
+      );
+      clients.tell(found.map((order) => [order.userId, { type: 'order_update', order }]));
+    }),
+  );
+
   events.subscribe(
     notificationAdded,
     relay(async (added) => {
-      const accounts = await auth.accounts(database, new Set(added.map(({ userId }) => userId)));
       const found = await notifications.read(
         added.map(({ id }) => id),
-        (userId) => accounts.get(userId)?.language ?? 'th',
+        await languagesOf(added),
       );
       clients.tell(
         found.map((notification) => [notification.userId, { type: 'notification', notification }]),

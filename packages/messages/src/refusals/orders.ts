@@ -14,6 +14,10 @@ export const ordersRefusals = {
     th: 'กรุณาระบุขนาดคำสั่งเพียงแบบเดียว',
   },
   order_finished: { en: 'This order has already ended.', th: 'คำสั่งนี้สิ้นสุดแล้ว' },
+  fills_exceed_order: {
+    en: 'These fills add up to more than the order.',
+    th: 'ยอดจับคู่รวมเกินจำนวนในคำสั่ง',
+  },
   order_in_plan: {
     en: 'A plan placed this order. Pause or close the plan instead.',
     th: 'คำสั่งนี้เป็นของแผนการลงทุน หากต้องการหยุด กรุณาพักหรือปิดแผน',
