@@ -34,6 +34,11 @@ export const useLateOutcomes = create<{ items: LateOutcome[]; leftCount: number 
   leftCount: 0,
 }));
 
+export function tellLate(outcome: LateOutcome): void {
+  dismissLateOutcome(outcome);
+  useLateOutcomes.setState(({ items }) => ({ items: [...items, outcome] }));
+}
+
 export function dismissLateOutcome({ key }: LateOutcome): void {
   useLateOutcomes.setState(({ items }) => ({ items: items.filter((item) => item.key !== key) }));
 }
@@ -79,9 +84,7 @@ export async function settleLeftRequests(userId: string): Promise<LateOutcome[]>
   return Promise.all(
     left.map(async (request) => {
       const outcome = { ...request, made: await settle(request) };
-      useLateOutcomes.setState(({ items }) => ({
-        items: [...items.filter((item) => item.key !== request.key), outcome],
-      }));
+      tellLate(outcome);
       return outcome;
     }),
   );

@@ -19,12 +19,6 @@ export const confirm = {
     th: 'กรอกรหัส PIN ผิดครบ 5 ครั้ง กรุณายืนยันตัวตนด้วยรหัส OTP ที่จะส่งไปยังเบอร์มือถือของคุณ',
   },
   sendCode: { en: 'Send the code', th: 'ขอรหัส OTP' },
-  resendCode: { en: 'Send a new code', th: 'ขอรหัสใหม่' },
-  codeSent: {
-    en: 'Enter the six-digit code sent to your phone ending in {{last}}.',
-    th: 'กรอกรหัส 6 หลักที่ส่งไปยังเบอร์ที่ลงท้ายด้วย {{last}}',
-  },
-  codeLabel: { en: 'One-time code', th: 'รหัส OTP' },
   unlocked: {
     en: 'Your PIN is unlocked. Enter it to go on.',
     th: 'ปลดล็อกแล้ว กรอกรหัส PIN เพื่อทำรายการต่อ',

@@ -38,7 +38,7 @@ export const ticket = {
   retake: { en: 'Retake the test', th: 'ทำแบบประเมินอีกครั้ง' },
   seeRiskProfile: { en: 'See your risk level', th: 'ดูระดับความเสี่ยงของคุณ' },
   seeCash: { en: 'See your cash', th: 'ดูยอดเงินสด' },
-  useLimit: { en: 'Use a limit of {{price}} instead', th: 'เปลี่ยนเป็นกำหนดราคา {{price}}' },
+  useLimit: { en: 'Use a limit of {{price}} instead', th: 'เปลี่ยนเป็นระบุราคา {{price}}' },
   convert: { en: 'Convert baht to dollars', th: 'แลกเงินบาทเป็นดอลลาร์' },
   deposit: { en: 'Add cash', th: 'ฝากเงิน' },
 

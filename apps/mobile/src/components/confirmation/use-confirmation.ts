@@ -2,11 +2,12 @@ import { ApiFailure } from '@sft/client';
 import type { Confirmation, KeyKind } from '@sft/contract';
 import { useEffect, useRef, useState } from 'react';
 import { useMe } from '@/api/hooks/me';
-import { sendOnce, type Made, type Outcome } from '@/api/send-once';
+import { sendOnce, tellLate, type Made, type Outcome } from '@/api/send-once';
 import { biometrics } from '@/device/biometrics';
 import { haptics } from '@/device/haptics';
 import { useT } from '@/i18n';
 import { rememberOfflinePin } from '@/stores/offline-pin';
+import { newRequestKey } from '@/stores/request-keys';
 import { useUserId } from '@/stores/session';
 
 export type ConfirmationStep =
@@ -36,6 +37,8 @@ export interface ConfirmedRequest {
 interface FlowOptions<Result> {
   run: (confirmation: Confirmation, userId: string) => Promise<Outcome<Result>>;
   onDone: (result: Result) => void;
+  /** The screen was closed before the answer came. Null when the request made nothing. */
+  onMissed?: (result: Result | null) => void;
   /** For a route that takes no device key. */
   pinOnly?: boolean;
 }
@@ -44,7 +47,7 @@ const locksPin = ({ code, params }: ApiFailure) =>
   code === 'pin_locked' || (code === 'wrong_pin' && params.triesLeft === 0);
 
 function useConfirmationFlow<Result>(options: FlowOptions<Result>): ConfirmedRequest {
-  const { run, onDone, pinOnly } = options;
+  const { run, onDone, onMissed, pinOnly } = options;
   const t = useT();
   const userId = useUserId();
   const { data: me, refetch: refreshMe } = useMe();
@@ -88,16 +91,20 @@ function useConfirmationFlow<Result>(options: FlowOptions<Result>): ConfirmedReq
       return show({ is: 'unknown', askAgain: () => void alone(askAgain) });
     }
     if (outcome.is === 'not_made') {
+      if (!mounted.current) return onMissed?.(null);
       haptics.error();
       return show(outcome);
     }
     setOpen(false);
     if (outcome.is === 'held_back') return;
     haptics.success();
-    if (mounted.current) onDone(outcome.result);
+    (mounted.current ? onDone : onMissed)?.(outcome.result);
   }
 
   function refuse(failure: unknown) {
+    // A 401 closes every screen, and its request is settled after the next sign-in.
+    if (failure instanceof ApiFailure && failure.status === 401) return;
+    if (!mounted.current) return onMissed?.(null);
     haptics.error();
     if (failure instanceof ApiFailure) {
       if (locksPin(failure)) {
@@ -177,8 +184,10 @@ export function useMoneyRequest(options: {
   onDone: (made: Made) => void;
 }): ConfirmedRequest {
   const { kind, send, onDone } = options;
+  const owner = useUserId();
   return useConfirmationFlow({
     run: (confirmation, userId) => sendOnce(userId, kind, (key) => send({ confirmation, key })),
     onDone,
+    onMissed: (made) => owner && tellLate({ ...newRequestKey(owner, kind), made }),
   });
 }

@@ -2,7 +2,6 @@ import { CHART_RANGES, type Candle, type ChartRange, type Instrument } from '@sf
 import { dec, formatPrice, isFundClass } from '@sft/domain';
 import { clsx } from 'clsx';
 import { ChartLineIcon } from 'phosphor-react-native/src/icons/ChartLine';
-import { SlidersIcon } from 'phosphor-react-native/src/icons/Sliders';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useCandles, useHolding } from '@/api/hooks/instrument-detail';
@@ -11,6 +10,7 @@ import { PRICE_CHART_HEIGHT, PriceChart, type ChartView } from '@/components/cha
 import { toneOfChange } from '@/components/finance';
 import { Button, IconButton, Skeleton, Tap, Text } from '@/components/ui';
 import { useT } from '@/i18n';
+import { CandlesIcon } from './CandlesIcon';
 import { CandleReadout, ChartLegend, READOUT_HEIGHT, type NamedLevel } from './ChartReadout';
 import { withLivePrice } from './live-candles';
 
@@ -71,7 +71,7 @@ export function ChartPanel({ instrument }: { instrument: Instrument }) {
         </View>
         {!isFund && (
           <IconButton
-            icon={view === 'line' ? SlidersIcon : ChartLineIcon}
+            icon={view === 'line' ? CandlesIcon : ChartLineIcon}
             label={t(view === 'line' ? 'charts.showCandles' : 'charts.showLine')}
             onPress={() => setView(view === 'line' ? 'candles' : 'line')}
           />
@@ -117,12 +117,9 @@ function LiveChart({ instrument, history, range, view }: LiveChartProps) {
 
   return (
     <>
-      <View style={{ minHeight: READOUT_HEIGHT }} className="justify-end">
-        {pickedCandle ? (
-          <CandleReadout candle={pickedCandle} range={range} view={view} />
-        ) : (
-          <ChartLegend range={range} change={change} from={from} levels={levels} />
-        )}
+      <View style={{ minHeight: READOUT_HEIGHT }} className="z-10 justify-end">
+        <ChartLegend range={range} change={change} from={from} levels={levels} />
+        {pickedCandle && <CandleReadout candle={pickedCandle} range={range} view={view} />}
       </View>
       <View className="-mx-gutter">
         <PriceChart

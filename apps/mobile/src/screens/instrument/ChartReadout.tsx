@@ -16,7 +16,7 @@ import { Figure, Text } from '@/components/ui';
 import { useLanguage, useT } from '@/i18n';
 import { usePalette } from '@/theme';
 
-/** Room for two lines, so that the chart does not jump under the finger. */
+/** The legend's room. A candle's readout covers it, so that the chart never moves under the finger. */
 export const READOUT_HEIGHT = 40;
 
 export interface NamedLevel extends PriceLevel {
@@ -81,7 +81,7 @@ export function CandleReadout(props: { candle: Candle; range: ChartRange; view: 
   const language = useLanguage();
   const formatWhen = range === '1D' || range === '1W' ? formatWeekdayTime : formatDate;
   return (
-    <View testID="chart-readout">
+    <View testID="chart-readout" className="absolute inset-x-0 top-0 min-h-full bg-page">
       <View className={LINE}>
         <Text variant="label">{formatWhen(candle.at, language)}</Text>
         {ZERO.lt(candle.volume) && (

@@ -8,8 +8,6 @@ import { countOf } from '@/components/trading';
 import { Figure, Panel, Section, Text } from '@/components/ui';
 import { useT } from '@/i18n';
 
-const priceText = (price: string | null | undefined) => (price ? formatPrice(price) : undefined);
-
 export function DayStatistics({ instrument }: { instrument: Instrument }) {
   const t = useT();
   const day = useBookPart(instrument, ({ open, high, low, volume }) => ({
@@ -23,36 +21,47 @@ export function DayStatistics({ instrument }: { instrument: Instrument }) {
     ceiling,
     floor,
   }));
+  const prices = { ...day, ...limits };
+  const band = CLASS_RULES[instrument.assetClass].hasPriceBand
+    ? (['ceiling', 'floor'] as const)
+    : [];
+  // A coin's price runs to millions.
+  const width = instrument.assetClass === 'crypto' ? 'w-1/2' : 'w-1/3';
   return (
     <Section title={t('instrument.today')}>
       <Panel className="flex-row flex-wrap gap-y-item" testID="statistics">
-        <Statistic name="instrument.open" value={priceText(day?.open)} />
-        <Statistic name="instrument.previousClose" value={priceText(limits?.previousClose)} />
-        <Statistic name="instrument.high" value={priceText(day?.high)} />
-        <Statistic name="instrument.low" value={priceText(day?.low)} />
-        {CLASS_RULES[instrument.assetClass].hasPriceBand && (
-          <>
-            <Statistic name="instrument.ceiling" value={priceText(limits?.ceiling)} />
-            <Statistic name="instrument.floor" value={priceText(limits?.floor)} />
-          </>
-        )}
+        {(['open', 'high', 'low', 'previousClose', ...band] as const).map((name) => (
+          <Statistic
+            key={name}
+            name={`instrument.${name}`}
+            value={prices[name] && formatPrice(prices[name])}
+            width={width}
+          />
+        ))}
         <Statistic
           name="instrument.volume"
           value={day && formatQuantity(countOf(instrument, day.volume))}
+          width="grow"
         />
       </Panel>
     </Section>
   );
 }
 
-const Statistic = memo(function Statistic(props: { name: MessageKey; value?: string }) {
+interface StatisticProps {
+  name: MessageKey;
+  value: string | null | undefined;
+  width: string;
+}
+
+const Statistic = memo(function Statistic({ name, value, width }: StatisticProps) {
   const t = useT();
   return (
-    <View accessible className="w-1/2">
+    <View accessible className={width}>
       <Text variant="fine" tone="ink-quiet">
-        {t(props.name)}
+        {t(name)}
       </Text>
-      <Figure>{props.value ?? '–'}</Figure>
+      <Figure>{value ?? '–'}</Figure>
     </View>
   );
 });

@@ -45,7 +45,8 @@ export function InstrumentScreen() {
 
 // It reads no quote itself, so that a tick draws again only the parts that show what changed.
 function InstrumentDetail({ instrument }: { instrument: Instrument }) {
-  const language = useLanguage();
+  const t = useT();
+  const name = instrumentName(instrument, useLanguage());
   const hasBook = !isFundClass(instrument.assetClass);
   return (
     <Screen
@@ -53,7 +54,7 @@ function InstrumentDetail({ instrument }: { instrument: Instrument }) {
       header={
         <Header
           title={instrument.symbol}
-          subtitle={instrumentName(instrument, language)}
+          subtitle={name === instrument.symbol ? t(`terms.class_${instrument.assetClass}`) : name}
           actions={
             <>
               <WatchButton instrument={instrument} />

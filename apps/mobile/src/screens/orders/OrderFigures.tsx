@@ -47,7 +47,7 @@ export function OrderDetails({ order }: { order: Order }) {
   return (
     <Section title={t('orders.details')}>
       <DetailRow
-        label={order.symbol}
+        label={t('instrument.name')}
         value={instrumentName(order, language)}
         onPress={() => navigation.navigate('Instrument', { instrumentId })}
       />

@@ -27,6 +27,13 @@ export function OrdersScreen() {
   ]
     .filter(Boolean)
     .join(' · ');
+  const live = useOrders({ ...narrowing, state: 'open' });
+  const liveCount = live.data?.pages.flatMap((page) => page.items).length ?? 0;
+  const caption =
+    narrowedTo ||
+    (view !== 'past' &&
+      liveCount > 0 &&
+      t('orders.openCount', { count: `${liveCount}${live.hasNextPage ? '+' : ''}` }));
 
   return (
     <Screen scroll={false} testID="orders" header={<TabHeader title={t('orders.title')} />}>
@@ -48,9 +55,9 @@ export function OrdersScreen() {
           />
         </View>
         <View className="flex-row items-center justify-end gap-2">
-          {narrowedTo ? (
+          {caption ? (
             <Text variant="label" tone="ink-soft" className="flex-1">
-              {narrowedTo}
+              {caption}
             </Text>
           ) : null}
           {view !== 'past' && <CancelAll filter={narrowing} />}

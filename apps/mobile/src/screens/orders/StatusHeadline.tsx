@@ -1,16 +1,16 @@
 import type { Order } from '@sft/contract';
-import { formatDate, formatWeekdayTime, isLive, ZERO } from '@sft/domain';
+import { formatDate, formatQuantity, formatWeekdayTime, isLive, ZERO } from '@sft/domain';
 import { clsx } from 'clsx';
 import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
-import { CircleHalfIcon } from 'phosphor-react-native/src/icons/CircleHalf';
+import { ChartPieSliceIcon } from 'phosphor-react-native/src/icons/ChartPieSlice';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { HourglassMediumIcon } from 'phosphor-react-native/src/icons/HourglassMedium';
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { View } from 'react-native';
-import { quantityText, termsText } from '@/components/trading';
+import { countOf, quantityText, termsText } from '@/components/trading';
 import { Icon, Text, type IconGlyph } from '@/components/ui';
 import { statusTones } from '@/components/ui/status-tones';
 import { useFailureText, useLanguage, useT } from '@/i18n';
@@ -23,10 +23,10 @@ const ICONS: Record<OrderState, IconGlyph> = {
   amending: HourglassMediumIcon,
   awaiting_nav: CalendarCheckIcon,
   open: HourglassMediumIcon,
-  partially_filled: CircleHalfIcon,
+  partially_filled: ChartPieSliceIcon,
   filled: CheckIcon,
   cancelled: XIcon,
-  part_cancelled: CircleHalfIcon,
+  part_cancelled: ChartPieSliceIcon,
   rejected: WarningIcon,
 };
 
@@ -77,7 +77,7 @@ function FillProgress({ order }: { order: Order }) {
       </View>
       <Text variant="fine" tone="ink-quiet" className="text-center">
         {t('orders.filledOf', {
-          filled: quantityText(t, order, order.filledQty),
+          filled: formatQuantity(countOf(order, order.filledQty)),
           total: quantityText(t, order, order.quantity),
         })}
       </Text>

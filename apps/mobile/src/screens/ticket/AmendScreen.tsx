@@ -9,6 +9,7 @@ import { Banner, Button, FieldError, Screen, Text } from '@/components/ui';
 import { useFailureText, useT } from '@/i18n';
 import { useGoBack, useParams } from '@/navigation/hooks';
 import { checkAmendOf } from './amendment';
+import { BestPrices } from './BestPrices';
 import { priceToText, quantityToText, sizeOf, typedValue } from './entry';
 import { EntryFields, EntryKeypad } from './EntryFields';
 import { StandingObstacle } from './Obstacle';
@@ -71,7 +72,11 @@ function Amend({ order, facts }: { order: Order; facts: TicketFacts }) {
       }
       footer={
         <>
-          <EntryKeypad facts={facts} fields={fields} />
+          <EntryKeypad
+            facts={facts}
+            fields={fields}
+            disabled={request.busy || request.sheet.open}
+          />
           <Button
             label={t('ticket.confirmAmend')}
             busy={request.busy}
@@ -92,6 +97,10 @@ function Amend({ order, facts }: { order: Order; facts: TicketFacts }) {
           sizeName={t('ticket.newTotal')}
         />
         <FieldError message={shown?.field && failureText(shown)} />
+        <BestPrices
+          instrument={facts.instrument}
+          onPick={(price) => fields.price.set(priceToText(price))}
+        />
         {!refusal &&
           orderWarnings(changed, facts).map((warning) => (
             <Banner key={warning.code} tone="caution" message={failureText(warning)} />

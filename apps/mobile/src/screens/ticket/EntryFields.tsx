@@ -75,8 +75,9 @@ export function EntryFields({ facts, fields, hasPrice, refusal, sizeName }: Entr
   );
 }
 
-export function EntryKeypad({ facts, fields }: Pick<EntryFieldsProps, 'facts' | 'fields'>) {
+export function EntryKeypad(props: { facts: TicketFacts; fields: Fields; disabled?: boolean }) {
+  const { facts, fields, disabled } = props;
   const { active } = fields;
   const decimal = active === 'price' || sizeDecimals(facts) > 0;
-  return <Keypad compact decimal={decimal} onKey={fields[active].press} />;
+  return <Keypad compact decimal={decimal} disabled={disabled} onKey={fields[active].press} />;
 }

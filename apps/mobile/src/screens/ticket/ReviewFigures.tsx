@@ -41,7 +41,9 @@ export function ReviewFigures(props: {
   return (
     <>
       <Panel className="rounded-sheet py-2">
-        {costLines(estimated).map(rowOf)}
+        {costLines(estimated)
+          .filter(({ id }) => id !== 'valueThb')
+          .map(rowOf)}
         <View className="my-1 h-px bg-rule" />
         <DetailRow strong figure testID="line-total" label={total.label} value={total.value} />
         {hold && rowOf(hold)}

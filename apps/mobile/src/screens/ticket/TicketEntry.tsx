@@ -4,6 +4,7 @@ import { useMoneyGate } from '@/api/hooks/money-gate';
 import { quantityText, TradingSigns } from '@/components/trading';
 import { Banner, Button, Chip, Screen, Segmented, Text } from '@/components/ui';
 import { useFailureText, useLanguage, useT } from '@/i18n';
+import { BestPrices } from './BestPrices';
 import { EntryFields, EntryKeypad } from './EntryFields';
 import { costLines, holdLine, totalLine } from './estimate-lines';
 import { FieldObstacle, StandingObstacle } from './Obstacle';
@@ -40,7 +41,7 @@ export function TicketEntry({ form, onReview }: { form: TicketForm; onReview: ()
       }
       footer={
         <>
-          <View className="-mt-4 border-t border-rule pt-2">
+          <View className="-mt-2 border-t border-rule pt-2">
             <SumLine strong {...totalLine({ draft, estimate, facts, t })} />
             {hold && <SumLine {...hold} />}
           </View>
@@ -72,12 +73,13 @@ export function TicketEntry({ form, onReview }: { form: TicketForm; onReview: ()
           sizeName={form.sellAll ? t('ticket.sellingAll') : undefined}
         />
         <FieldObstacle form={form} />
-        <Shares form={form} />
         {!obstacle &&
           orderWarnings(draft, facts).map((warning) => (
             <Banner key={warning.code} tone="caution" message={failureText(warning)} />
           ))}
-        <View className="mt-auto gap-0.5">
+        <Shares form={form} />
+        <BestPrices instrument={instrument} onPick={form.limitAt} />
+        <View className="-mb-2 mt-auto gap-0.5">
           {estimate?.queuedUntil && (
             <SumLine
               words

@@ -30,6 +30,9 @@ export function TicketHeader({
   );
 }
 
+/** A longer price leaves no room beside it on a narrow phone. */
+const ROOM_FOR_CHANGE = 9;
+
 function HeaderPrice({ instrument }: { instrument: Instrument }) {
   const t = useT();
   const quote = useQuotePart(instrument, ({ price, change, previousClose, stale }) => ({
@@ -39,17 +42,20 @@ function HeaderPrice({ instrument }: { instrument: Instrument }) {
     stale,
   }));
   if (!quote) return null;
+  const price = formatUnitPrice(quote.price, instrument.currency);
   return (
     <View className="flex-row flex-wrap items-center gap-x-1.5">
       <Figure size="note" tone={quote.stale ? 'ink-quiet' : 'ink'}>
-        {formatUnitPrice(quote.price, instrument.currency)}
+        {price}
       </Figure>
       {quote.stale ? (
         <Text variant="fine" tone="caution">
           {t('terms.delayed')}
         </Text>
       ) : (
-        <Change value={quote.change} base={quote.previousClose} />
+        price.length <= ROOM_FOR_CHANGE && (
+          <Change value={quote.change} base={quote.previousClose} />
+        )
       )}
     </View>
   );

@@ -45,6 +45,7 @@ export function TicketReview({ form, onBack }: { form: TicketForm; onBack: () =>
   const failure = request.error ?? obstacle;
   const consent = checkConsent(investor, instrument, { ...draft, acceptRisk: false });
   const riskNotice = consent?.code === 'risk_ack_required' ? consent : null;
+  const name = instrumentName(instrument, language);
   const heading = `${t(`orders.${draft.side}`)} ${instrument.symbol}`;
   const terms = termsText(t, instrument, draft);
 
@@ -96,9 +97,11 @@ export function TicketReview({ form, onBack }: { form: TicketForm; onBack: () =>
           {heading}
         </Text>
         <Text variant="section">{terms}</Text>
-        <Text variant="note" tone="ink-quiet">
-          {instrumentName(instrument, language)}
-        </Text>
+        {name !== instrument.symbol && (
+          <Text variant="note" tone="ink-quiet">
+            {name}
+          </Text>
+        )}
       </View>
       <TradingSigns instrument={instrument} />
       {orderWarnings(draft, facts).map((warning) => (
