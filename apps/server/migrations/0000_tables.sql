@@ -61,6 +61,33 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_national_id_digest_unique" UNIQUE("national_id_digest")
 );
 --> statement-breakpoint
+CREATE TABLE "conversion_quotes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"bank_ref" text NOT NULL,
+	"amount" numeric NOT NULL,
+	"currency" text NOT NULL,
+	"proceeds" numeric NOT NULL,
+	"rate_thb" numeric NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "transfers" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"direction" text NOT NULL,
+	"amount" numeric NOT NULL,
+	"currency" text NOT NULL,
+	"status" text NOT NULL,
+	"failure_reason" text,
+	"bank_ref" text NOT NULL,
+	"proceeds" numeric,
+	"rate_thb" numeric,
+	"due_at" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL,
+	"finished_at" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "extra_holidays" (
 	"asset_class" text NOT NULL,
 	"day" date NOT NULL,
@@ -415,6 +442,10 @@ CREATE INDEX "alerts_of_user" ON "alerts" USING btree ("user_id","sequence");-->
 CREATE INDEX "alerts_active_by_price" ON "alerts" USING btree ("instrument_id","condition","price") WHERE fired_at is null;--> statement-breakpoint
 CREATE INDEX "device_keys_by_user" ON "device_keys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "conversion_quotes_by_expiry" ON "conversion_quotes" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "transfers_by_user" ON "transfers" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "transfers_live" ON "transfers" USING btree ("user_id") WHERE due_at is not null;--> statement-breakpoint
+CREATE INDEX "transfers_due" ON "transfers" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
 CREATE INDEX "erasures_due" ON "erasures" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "kyc_images_by_user" ON "kyc_images" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "kyc_queue" ON "kyc_submissions" USING btree ("status","sequence");--> statement-breakpoint
