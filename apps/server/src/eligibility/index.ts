@@ -40,10 +40,13 @@ export interface Eligibility extends Feature {
   setIntakePaused(tx: Tx, assetClasses: readonly AssetClass[], paused: boolean): Promise<void>;
 }
 
+const isBarred = ({ suspended, deletionRequestedAt }: Standing) =>
+  suspended || deletionRequestedAt !== null;
+
 export const investorIn = (standing: Standing, assetClass: AssetClass): Investor => ({
   kycStatus: standing.kycStatus,
   atsStatus: standing.atsStatus,
-  suspended: standing.suspended || standing.deletionRequestedAt !== null,
+  suspended: isBarred(standing),
   riskLevel: standing.riskLevel,
   riskScoredAt: standing.riskScoredAt,
   disclosureAcked: standing.acked.has(assetClass),
@@ -100,7 +103,7 @@ export function createEligibility(deps: EligibilityDeps): Eligibility {
     standingOf,
     async requireGate(session, userId) {
       const standing = await standingOf(session, userId);
-      const refusal = checkGate(standing);
+      const refusal = checkGate({ ...standing, suspended: isBarred(standing) });
       if (refusal) throw refusalError(refusal);
       return standing;
     },

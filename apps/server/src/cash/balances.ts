@@ -1,0 +1,66 @@
+import type { CashBalance, CashCurrency, Language } from '@sft/contract';
+import {
+  bangkokDay,
+  checkCash,
+  dec,
+  formatDate,
+  formatMoney,
+  sumOf,
+  withdrawableCash,
+  type Decimal,
+} from '@sft/domain';
+import type { Session } from '../database';
+import { refusalError } from '../eligibility';
+import { ApiError } from '../http';
+import { EMPTY_BALANCE, MAIN_BOOK, mainAccount } from '../ledger';
+import type { CashDeps } from './deps';
+import { readLiveTransfers } from './records';
+
+export async function readCash({ ledger, clock }: CashDeps, session: Session, userId: string) {
+  const balances = await ledger.balancesOf(session, [userId]);
+  const live = await readLiveTransfers(session, userId);
+
+  async function balanceIn(currency: CashCurrency): Promise<CashBalance> {
+    const { available, held, owed } =
+      balances.find(({ book, asset }) => book === MAIN_BOOK && asset === currency) ?? EMPTY_BALANCE;
+    const unsettled = await ledger.unsettled(
+      session,
+      mainAccount(userId, currency),
+      bangkokDay(clock.now()),
+    );
+    const leaving = live.filter((row) => row.currency === currency && row.direction !== 'deposit');
+    return {
+      currency,
+      available: available.toFixed(2),
+      onHold: held.toFixed(2),
+      heldForTransfers: sumOf(leaving.map(({ amount }) => amount)).toFixed(2),
+      withdrawable: withdrawableCash(available, unsettled.amount).toFixed(2),
+      unsettled: unsettled.byDate.map(({ settlesOn, amount }) => ({
+        date: settlesOn,
+        amount: amount.toFixed(2),
+      })),
+      owed: owed.toFixed(2),
+    };
+  }
+  return { THB: await balanceIn('THB'), USD: await balanceIn('USD') };
+}
+
+/** Refuses an amount that cannot leave today, naming the first day on which it could. */
+export function requireWithdrawable(balance: CashBalance, amount: Decimal, language: Language) {
+  const { currency, available, withdrawable, unsettled } = balance;
+  const short = checkCash(amount, available, currency, 'amount');
+  if (short) throw refusalError(short);
+  if (amount.lte(withdrawable)) return;
+
+  const stillUnsettledAfter = (index: number) =>
+    sumOf(unsettled.slice(index + 1).map((day) => day.amount));
+  const { date } = unsettled.find((_, index) =>
+    amount.lte(dec(available).minus(stillUnsettledAfter(index))),
+  )!;
+  const params = {
+    withdrawable: formatMoney(withdrawable, currency),
+    date: formatDate(date, language),
+    settlementDate: date,
+  };
+  throw new ApiError(422, 'unsettled_cash', { field: 'amount', params });
+}
