@@ -1,10 +1,11 @@
-import type { Language } from '@sft/contract';
+import type { AmendOrderBody, Language } from '@sft/contract';
 import type { Refusal } from '@sft/domain';
 import type { Session, Tx } from '../database';
 import type { Feature } from '../foundation';
 import type { Books } from '../ledger';
 import { heldAccountOf } from './accounts';
 import { admit, outlineOf, type Application } from './admission';
+import { amend } from './amending';
 import { openChanges } from './changes';
 import { createCancelling } from './cancelling';
 import type { OrdersDeps } from './deps';
@@ -70,6 +71,10 @@ export function createOrders(deps: OrdersDeps) {
 
   return {
     ...feature,
+    place: intake.place,
+    amend: (userId: string, orderId: string, body: AmendOrderBody) =>
+      amend(deps, userId, orderId, body),
+    cancel: cancelling.cancel,
     cancelAll: cancelling.cancelAll,
     resolve: (resolution: Resolution, record: (tx: Tx) => Promise<void>) =>
       resolve(deps, resolution, record),
