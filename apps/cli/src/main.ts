@@ -1,8 +1,12 @@
-import { OperationRefused } from '@sft/server';
+import { refusalText } from '@sft/messages';
+import { ApiError, OperationRefused } from '@sft/server';
 import { program } from 'commander';
 import { CommandError } from './command-error';
 import { adjustCommand } from './commands/adjust';
+import { auditCommand } from './commands/audit';
 import { controlCommands } from './commands/controls';
+import { exportCommand } from './commands/export';
+import { resolveCommand } from './commands/resolve';
 import { sandboxCommand } from './commands/sandbox';
 import { serveCommand } from './commands/serve';
 import { simulatorCommand } from './commands/simulator';
@@ -18,20 +22,27 @@ const commands = [
   standinCommand,
   serveCommand,
   simulatorCommand,
+  auditCommand,
   adjustCommand,
+  resolveCommand,
+  exportCommand,
   staffCommand,
   ...controlCommands,
 ];
 for (const command of commands) program.addCommand(command);
 
+function explain(error: unknown) {
+  if (error instanceof ApiError) return refusalText('en', { code: error.code, ...error.detail });
+  // A system error, such as a port in use, says all there is to say in its message.
+  const isSystemError = error instanceof Error && 'code' in error && error.message !== '';
+  const isPlain =
+    error instanceof CommandError || error instanceof OperationRefused || isSystemError;
+  return isPlain ? error.message : error;
+}
+
 try {
   await program.parseAsync();
 } catch (error) {
-  // A system error, such as a port in use, says all there is to say in its message.
-  const explained =
-    error instanceof CommandError ||
-    error instanceof OperationRefused ||
-    (error instanceof Error && 'code' in error && error.message !== '');
-  console.error(explained ? error.message : error);
+  console.error(explain(error));
   process.exit(1);
 }

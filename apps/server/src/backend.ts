@@ -12,7 +12,7 @@ export async function openBackend(options: BackendOptions) {
   const { database, clock, log } = options;
   const events = createEvents(database, log);
   const features = createFeatures({ ...options, events });
-  const inTierOrder = Object.entries<Feature>(features);
+  const inTierOrder = Object.entries<Feature & object>(features);
 
   // Listening first means that no change between a load and the listen is missed.
   await events.start();

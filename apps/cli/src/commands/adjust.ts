@@ -10,25 +10,19 @@ import {
 } from '@sft/domain';
 import { currencyOf, type AdjustResult, type Backend, type Correction } from '@sft/server';
 import { Argument, Command, InvalidArgumentError } from 'commander';
-import { operatorActor, operatorCommand, withBackend, type OperatorOptions } from '../operator';
 import {
-  dayInput,
-  instrumentOf,
-  numberInput,
-  signedInput,
-  textInput,
-  userIdOf,
-} from '../operator-input';
+  ALREADY_POSTED,
+  correctionCommand,
+  postingOf,
+  type CorrectionOptions,
+} from '../corrections';
+import { withBackend } from '../operator';
+import { dayInput, instrumentOf, numberInput, signedInput, userIdOf } from '../operator-input';
 
 const BOOKS_LISTED = 20;
 const USER_HELP = "the customer's id, phone or e-mail address";
 
-interface PostingOptions extends OperatorOptions {
-  reference: string;
-  reason: string;
-  dryRun?: boolean;
-  user?: string;
-}
+type PostingOptions = CorrectionOptions & { user?: string };
 
 const priceInput = numberInput({ maxDecimals: 8, allowZero: true });
 
@@ -47,8 +41,7 @@ function percentInput(typed: string) {
 }
 
 function report({ outcome, books }: AdjustResult, currency: CashCurrency) {
-  if (outcome === 'already_posted')
-    return console.log('Already posted under this reference. Nothing changed.');
+  if (outcome === 'already_posted') return console.log(ALREADY_POSTED);
   const figures = (units: Decimal, cash: Decimal) =>
     `units ${formatQuantity(units)}, cash ${formatMoney(cash, currency)}`;
   for (const { userId, book, units, cash } of books.slice(0, BOOKS_LISTED)) {
@@ -68,11 +61,13 @@ function report({ outcome, books }: AdjustResult, currency: CashCurrency) {
 const post = (options: PostingOptions, describe: (backend: Backend) => Promise<Correction>) =>
   withBackend(options, async (backend) => {
     const correction = await describe(backend);
-    const result = await backend.operations.adjust(correction, {
-      ...options,
-      by: operatorActor(),
-      onProgress: (done, total) => done < total && console.error(`${done} of ${total} holders…`),
-    });
+    const result = await backend.operations.adjust(
+      correction,
+      postingOf(options),
+      (done, total) => {
+        if (done < total) console.error(`${done} of ${total} holders…`);
+      },
+    );
     report(result, currencyOf(correction));
   });
 
@@ -81,19 +76,15 @@ const holdingOf = async (backend: Backend, symbol: string, { user }: PostingOpti
   userId: user === undefined ? undefined : await userIdOf(backend, user),
 });
 
-const posting = (name: string, description: string) =>
-  operatorCommand(name)
-    .description(description)
-    .requiredOption('--reference <text>', 'your own id; the same one never posts twice', textInput)
-    .requiredOption('--reason <text>', "shown on the customer's statement", textInput)
-    .option('--dry-run', 'show what would be posted, and post nothing');
-
 const forHolders = (name: string, description: string) =>
-  posting(name, description)
+  correctionCommand(name, description)
     .argument('<symbol>')
     .option('--user <who>', `only this holder: ${USER_HELP}`);
 
-const cash = posting('cash', "add cash to one customer's account, or take it with a minus")
+const cash = correctionCommand(
+  'cash',
+  "add cash to one customer's account, or take it with a minus",
+)
   .argument('<user>', USER_HELP)
   .argument('<amount>', 'such as 1,500.00 or -20', signedInput({ maxDecimals: 2 }))
   .addArgument(new Argument('[currency]').choices(CASH_CURRENCIES).default('THB'))
@@ -106,7 +97,10 @@ const cash = posting('cash', "add cash to one customer's account, or take it wit
     })),
   );
 
-const units = posting('units', "add units to one customer's holding, or take them with a minus")
+const units = correctionCommand(
+  'units',
+  "add units to one customer's holding, or take them with a minus",
+)
   .argument('<user>', USER_HELP)
   .argument('<symbol>')
   .argument('<units>', 'such as 100 or -100', signedInput({ maxDecimals: 8 }))

@@ -13,14 +13,15 @@ export interface Violation {
 
 export interface Audit extends Feature {
   /** Recomputes the books from their records. It locks nothing, so it is safe beside live trading. */
-  run(): Promise<Violation[]>;
+  run(onRule?: (rule: Violation['rule']) => void): Promise<Violation[]>;
 }
 
 export function createAudit({ database }: Pick<Foundation, 'database'>): Audit {
   return {
-    async run() {
+    async run(onRule) {
       const violations: Violation[] = [];
       for (const { rule, sql } of CHECKS) {
+        onRule?.(rule);
         const found = await database.query<Omit<Violation, 'rule'>>(
           `select user_id as "userId", subject, detail from (${sql}) as found
            order by user_id, subject limit ${MAX_VIOLATIONS_PER_RULE}`,

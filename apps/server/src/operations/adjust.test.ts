@@ -50,7 +50,7 @@ test('a dividend reaches every holder once, however often its reference is poste
   expect(outcomes.map(({ outcome }) => outcome).sort()).toEqual(['already_posted', 'posted']);
   expect([await availableOf(small), await availableOf(large)]).toEqual([98_071.85, 94_215.55]);
   await expect(adjust({ ...dividend, perUnit: dec(1) }, { reference: 'D1' })).rejects.toThrow(
-    'different adjustment',
+    'different correction',
   );
 });
 

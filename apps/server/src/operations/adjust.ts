@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { dec, LIVE_STATUSES, thbRateOf, ZERO, type Decimal } from '@sft/domain';
-import { eq } from 'drizzle-orm';
 import type { Session, Tx } from '../database';
 import type { Foundation } from '../foundation';
 import { fingerprintOf } from '../keys';
 import { adjustments, MAIN_BOOK, type Account, type Books, type Ledger } from '../ledger';
 import type { Quotes } from '../quotes';
 import type { Rates } from '../rates';
-import type { Actor, Staff } from '../staff';
+import type { Staff } from '../staff';
 import {
   currencyOf,
   effectOn,
@@ -17,7 +16,8 @@ import {
   type Effect,
 } from './correction';
 import { holdersOf, type Holder } from './holders';
-import { corrections } from './schema';
+import { isPosted, useReference, type Outcome, type Posting } from './references';
+import { endRehearsal, isRehearsalEnd } from './rehearsal';
 
 const HOLDERS_PER_STATEMENT = 2_000;
 
@@ -28,18 +28,10 @@ export interface AdjustDeps extends Foundation {
   staff: Staff;
 }
 
-export interface Posting {
-  reference: string;
-  reason: string;
-  by: Actor;
-  dryRun?: boolean;
-  onProgress?: (done: number, total: number) => void;
-}
-
 export type AdjustedBook = Pick<Holder, 'userId' | 'book'> & Effect;
 
 export interface AdjustResult {
-  outcome: 'posted' | 'dry_run' | 'already_posted';
+  outcome: Outcome;
   books: AdjustedBook[];
 }
 
@@ -148,29 +140,20 @@ export function createAdjust({ database, clock, ledger, quotes, rates, staff }: 
   }
 
   /** Posts to every book that the correction reaches, or to none. */
-  return async function adjust(correction: Correction, posting: Posting): Promise<AdjustResult> {
-    const { reference, reason, by, dryRun, onProgress } = posting;
+  return async function adjust(
+    correction: Correction,
+    posting: Posting,
+    onProgress?: (done: number, total: number) => void,
+  ): Promise<AdjustResult> {
+    const { reference, reason, by, dryRun } = posting;
     const fingerprint = fingerprintOfCorrection(correction);
     const locked = new Set((await holdersOf(database, correction)).map(({ userId }) => userId));
     const adjusted: AdjustedBook[] = [];
-    const rehearsed = new Error('A dry run does everything and then rolls back');
 
     const work = async (books: Books, tx: Tx): Promise<AdjustResult> => {
-      const claimed = await tx.orm
-        .insert(corrections)
-        .values({ reference, fingerprint })
-        .onConflictDoNothing()
-        .returning();
-      if (claimed.length === 0) {
-        const [earlier] = await tx.orm
-          .select()
-          .from(corrections)
-          .where(eq(corrections.reference, reference));
-        if (earlier?.fingerprint === fingerprint) return { outcome: 'already_posted', books: [] };
-        throw new OperationRefused(
-          `The reference ${reference} was used for a different adjustment.`,
-        );
-      }
+      if (await isPosted(tx, reference, fingerprint))
+        return { outcome: 'already_posted', books: [] };
+      await useReference(tx, reference, fingerprint);
       await refuseLiveOrders(tx, correction);
       refuseSplitBeforeItsPrice(correction);
       const holders = await holdersOf(tx, correction);
@@ -187,12 +170,12 @@ export function createAdjust({ database, clock, ledger, quotes, rates, staff }: 
         throw new OperationRefused('That changes no balance: it reaches no holding.');
       const detail = { kind: correction.kind, reason, books: adjusted.length };
       await staff.record(tx, { ...by, action: 'adjust', subject: reference, detail });
-      if (dryRun) throw rehearsed;
+      endRehearsal(dryRun);
       return { outcome: 'posted', books: adjusted };
     };
 
     return ledger.transact(locked, work).catch((error: unknown) => {
-      if (error !== rehearsed) throw error;
+      if (!isRehearsalEnd(error)) throw error;
       return { outcome: 'dry_run', books: adjusted };
     });
   };

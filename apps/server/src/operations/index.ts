@@ -1,13 +1,13 @@
-import type { Feature } from '../foundation';
 import { createAdjust, type AdjustDeps } from './adjust';
+import { createReports } from './reports';
+import { createResolving, type ResolveDeps } from './resolve';
 
-export type { AdjustResult, Posting } from './adjust';
+export type { AdjustResult } from './adjust';
 export { currencyOf, OperationRefused, type Correction } from './correction';
+export type { Outcome } from './references';
+export { REPORT_NAMES, reportColumns, type ReportName, type ReportRow } from './reports';
 
-export interface Operations extends Feature {
-  adjust: ReturnType<typeof createAdjust>;
-}
-
-export function createOperations(deps: AdjustDeps): Operations {
-  return { adjust: createAdjust(deps) };
+/** What only an operator does. None of it has a route. */
+export function createOperations(deps: AdjustDeps & ResolveDeps) {
+  return { adjust: createAdjust(deps), report: createReports(deps), ...createResolving(deps) };
 }
