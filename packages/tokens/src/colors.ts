@@ -61,6 +61,7 @@ export const sliceColors = [
   '#b87c00',
   '#e83e8c',
   '#008c96',
+  '#5b68d8',
   '#848281',
 ] as const;
 

@@ -10,6 +10,7 @@ export const typeScale = {
   'figure-hero': [40, 48],
   'figure-price': [32, 40],
   'figure-key': [30, 36],
+  'figure-tile': [20, 28],
   'figure-row': [15, 24],
   'figure-note': [13, 20],
 } as const;

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { useFailureText, useT } from '@/i18n';
-import type { Action } from './Banner';
-import { Button } from './Button';
+import { Button, type ButtonProps } from './Button';
 import { Drawing, type DrawingName } from './Drawing';
 import { Text } from './Text';
 
@@ -9,8 +8,8 @@ interface EmptyStateProps {
   drawing: DrawingName;
   title: string;
   message?: string;
-  action?: Action;
-  secondaryAction?: Action;
+  action?: ButtonProps;
+  secondaryAction?: ButtonProps;
 }
 
 export function EmptyState({ drawing, title, message, action, secondaryAction }: EmptyStateProps) {

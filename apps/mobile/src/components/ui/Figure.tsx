@@ -8,6 +8,7 @@ const sizes = {
   hero: 'font-figure-strong text-figure-hero',
   price: 'font-figure-strong text-figure-price',
   key: 'font-figure text-figure-key',
+  tile: 'font-figure-strong text-figure-tile',
   row: 'font-figure text-figure-row',
   note: 'font-figure text-figure-note',
 };

@@ -1,3 +1,4 @@
+import { plainText } from '@sft/domain';
 import { clsx } from 'clsx';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,13 +7,8 @@ import { Figure } from './Figure';
 import { SheetAwareInput } from './SheetAwareInput';
 
 const LENGTH = 6;
-const THAI_ZERO = 0x0e50;
 
-const digitsOf = (text: string) =>
-  text
-    .replace(/[๐-๙]/g, (digit) => String(digit.charCodeAt(0) - THAI_ZERO))
-    .replace(/\D/g, '')
-    .slice(0, LENGTH);
+const digitsOf = (text: string) => plainText(text).replace(/\D/g, '').slice(0, LENGTH);
 
 const styles = StyleSheet.create({
   // iOS sends no touches to a view that is wholly clear.

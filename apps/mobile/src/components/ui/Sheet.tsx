@@ -5,13 +5,14 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useIsFocused } from '@react-navigation/native';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { durationsMs, radii } from '@sft/tokens';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '@/i18n';
+import { useOnScreen } from '@/navigation/use-on-screen';
 import { ThemeScope, usePalette, useScheme } from '@/theme';
 import { IconButton } from './IconButton';
 import { InSheetContext } from './SheetAwareInput';
@@ -43,9 +44,9 @@ const Background = ({ style }: BottomSheetBackgroundProps) => <View style={style
 
 const Grip = () => <View className="mt-2.5 h-1 w-9 self-center rounded-pill bg-edge/50" />;
 
-/** Its content is drawn above the navigator, so pass it what it needs of the screen as props. */
+/** Its content is drawn above the navigator: of the screen's contexts, only theme and route reach it. */
 export function Sheet(props: SheetProps) {
-  const open = useIsFocused() && props.open;
+  const open = useOnScreen() && props.open;
   const [showing, setShowing] = useState(open);
   if (open && !showing) setShowing(true);
   useBackKey(open, props.onClose);
@@ -58,6 +59,8 @@ function PresentedSheet(props: SheetProps & { onGone: () => void }) {
   const t = useT();
   const modal = useRef<BottomSheetModal>(null);
   const closedByOwner = useRef(false);
+  const navigation = use(NavigationContext);
+  const route = use(NavigationRouteContext);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
 
@@ -113,8 +116,12 @@ function PresentedSheet(props: SheetProps & { onGone: () => void }) {
                 </Text>
                 <IconButton icon={XIcon} label={t('ui.close')} onPress={onClose} />
               </View>
-              {children}
-              {footer ? <View className="gap-2 pt-2">{footer}</View> : null}
+              <NavigationContext value={navigation}>
+                <NavigationRouteContext value={route}>
+                  {children}
+                  {footer ? <View className="gap-2 pt-2">{footer}</View> : null}
+                </NavigationRouteContext>
+              </NavigationContext>
             </View>
           </InSheetContext>
         </ThemeScope>

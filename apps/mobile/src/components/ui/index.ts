@@ -24,7 +24,7 @@ export { Panel, Section } from './Section';
 export { Segmented } from './Segmented';
 export { Sheet } from './Sheet';
 export { Skeleton, SkeletonRows } from './Skeleton';
-export type { StatusTone } from './status-tones';
+export { statusTones, type StatusTone } from './status-tones';
 export { StepBar } from './StepBar';
 export { SwitchRow } from './SwitchRow';
 export { Tap } from './Tap';

@@ -1,0 +1,71 @@
+import type { Book, MarketState, Quote } from '@sft/contract';
+import type { AssetClass } from '@sft/domain';
+import { useEffect } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { useOnScreen } from '@/navigation/use-on-screen';
+import { useMarketData } from './market-data';
+import { watchedBooks, watchedQuotes, type Watched } from './subscriptions';
+
+function useWatch(list: typeof watchedQuotes, instrument: Watched | undefined): void {
+  const focused = useOnScreen();
+  const { id, assetClass } = instrument ?? {};
+  useEffect(() => {
+    if (focused && id && assetClass) return list.add({ id, assetClass });
+  }, [list, focused, id, assetClass]);
+}
+
+/** The live quote. Call it in the smallest component that shows it: each tick draws that again. */
+export function useQuote(instrument: Watched | undefined): Quote | undefined {
+  return useQuotePart(instrument, (quote) => quote);
+}
+
+/** Some fields of the live quote. The caller is drawn again only when they change. */
+export function useQuotePart<Part>(
+  instrument: Watched | undefined,
+  select: (quote: Quote) => Part,
+): Part | undefined {
+  useWatch(watchedQuotes, instrument);
+  return useMarketData(
+    useShallow(({ quotes }) => {
+      const quote = instrument && quotes[instrument.id];
+      return quote && select(quote);
+    }),
+  );
+}
+
+/** The live quotes of a list, in its order. The list must keep its identity between renders. */
+export function useQuotes(instruments: readonly Watched[]): (Quote | undefined)[] {
+  const focused = useOnScreen();
+  useEffect(() => {
+    if (!focused) return;
+    const releases = instruments.map((instrument) => watchedQuotes.add(instrument));
+    return () => releases.forEach((release) => release());
+  }, [focused, instruments]);
+  return useMarketData(useShallow(({ quotes }) => instruments.map(({ id }) => quotes[id])));
+}
+
+/** Some part of the ladder, trades and day's statistics, compared one level deep. */
+export function useBookPart<Part>(
+  instrument: Watched | undefined,
+  select: (book: Book) => Part,
+): Part | undefined {
+  useWatch(watchedBooks, instrument);
+  return useMarketData(
+    useShallow(({ books }) => {
+      const book = instrument && books[instrument.id];
+      return book && select(book);
+    }),
+  );
+}
+
+export function useBook(instrument: Watched | undefined): Book | undefined {
+  return useBookPart(instrument, (book) => book);
+}
+
+export function useMarketState(assetClass: AssetClass | undefined): MarketState | undefined {
+  return useMarketData(({ markets }) => assetClass && markets[assetClass]);
+}
+
+/** The latest quote, for an event handler. It subscribes to nothing. */
+export const peekQuote = (instrumentId: string): Quote | undefined =>
+  useMarketData.getState().quotes[instrumentId];

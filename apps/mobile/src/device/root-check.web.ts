@@ -1,0 +1,4 @@
+import type { RootCheck } from './interfaces';
+
+/** A browser cannot tell. */
+export const rootCheck: RootCheck = { isRooted: () => false };

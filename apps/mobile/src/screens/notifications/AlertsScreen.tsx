@@ -1,0 +1,90 @@
+import type { Alert } from '@sft/contract';
+import { formatDateTime } from '@sft/domain';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { View } from 'react-native';
+import { useAlerts, useRemoveAlert } from '@/api/hooks/alerts';
+import { formatUnitPrice } from '@/components/finance';
+import {
+  Avatar,
+  Badge,
+  EmptyState,
+  Header,
+  IconButton,
+  PagedList,
+  Screen,
+  showToast,
+  Tap,
+  Text,
+} from '@/components/ui';
+import { useFailureText, useLanguage, useT } from '@/i18n';
+import { useAppNavigation, useOpenTab } from '@/navigation/hooks';
+
+function AlertRow({ alert, onRemove }: { alert: Alert; onRemove: () => void }) {
+  const t = useT();
+  const language = useLanguage();
+  const navigation = useAppNavigation();
+  const { instrument, instrumentId, active, firedAt } = alert;
+  const { symbol } = instrument;
+  const condition = t(`notifications.alert_${alert.condition}`, {
+    price: formatUnitPrice(alert.price, instrument.currency),
+  });
+  return (
+    <View className="flex-row items-center border-b border-rule">
+      <Tap
+        className="flex-1 flex-row items-center gap-item py-3"
+        onPress={() => navigation.navigate('Instrument', { instrumentId })}
+      >
+        <Avatar text={symbol} />
+        <View className="flex-1">
+          <Text variant="row">{symbol}</Text>
+          <Text variant="note" tone="ink-quiet">
+            {condition}
+          </Text>
+          {firedAt ? (
+            <Text variant="fine" tone="ink-quiet">
+              {t('notifications.alertFired', { time: formatDateTime(firedAt, language) })}
+            </Text>
+          ) : null}
+        </View>
+        <Badge
+          tone={active ? 'gain' : 'neutral'}
+          label={t(active ? 'notifications.alertActive' : 'notifications.alertInactive')}
+        />
+      </Tap>
+      <IconButton
+        variant="plain"
+        tone="ink-quiet"
+        className="-mr-2"
+        icon={TrashIcon}
+        label={t('notifications.removeAlert', { symbol, condition })}
+        onPress={onRemove}
+      />
+    </View>
+  );
+}
+
+export function AlertsScreen() {
+  const t = useT();
+  const failureText = useFailureText();
+  const openTab = useOpenTab();
+  const removal = useRemoveAlert();
+  const remove = ({ id }: Alert) =>
+    removal.mutate(id, { onError: (error) => showToast(failureText(error), 'error') });
+  return (
+    <Screen scroll={false} header={<Header title={t('notifications.alerts')} />}>
+      <PagedList
+        query={useAlerts()}
+        keyOf={({ id }) => id}
+        renderItem={(alert) => <AlertRow alert={alert} onRemove={() => remove(alert)} />}
+        empty={
+          <EmptyState
+            drawing="inbox"
+            title={t('notifications.noAlerts')}
+            message={t('notifications.noAlertsHint')}
+            action={{ label: t('notifications.findInstrument'), onPress: () => openTab('Explore') }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
