@@ -2,7 +2,7 @@ import type { Area } from '../wording';
 
 export const onboarding = {
   title: { en: 'Open your account', th: 'เปิดบัญชีลงทุน' },
-  stepCount: { en: 'Step {{number}} of {{count}}', th: 'ขั้นตอนที่ {{number}} จาก {{count}}' },
+  stepCount: { en: 'Step {{number}} of {{count}}', th: 'ขั้นที่ {{number}} จาก {{count}}' },
   leave: { en: 'Save and leave', th: 'บันทึกและออก' },
   notSaved: { en: 'Your latest changes are not saved yet', th: 'ยังไม่ได้บันทึกการแก้ไขล่าสุด' },
 
@@ -18,7 +18,7 @@ export const onboarding = {
     en: 'Day, month, year: 29/02/2000 or 29/02/2543',
     th: 'วัน เดือน ปี เช่น 29/02/2543',
   },
-  address: { en: 'Current address', th: 'ที่อยู่ปัจจุบัน' },
+  address: { en: 'Address', th: 'ที่อยู่ปัจจุบัน' },
   verified: { en: 'Verified', th: 'ยืนยันแล้ว' },
   add_phone: { en: 'Verify your mobile number', th: 'ยืนยันเบอร์มือถือ' },
   add_email: { en: 'Add an e-mail (optional)', th: 'เพิ่มอีเมล (ไม่บังคับ)' },
@@ -106,4 +106,14 @@ export const onboarding = {
   otherAccount: { en: 'Use another account', th: 'ใช้บัญชีอื่น' },
   fund: { en: 'Fund account', th: 'ฝากเงิน' },
   lookAround: { en: 'Look around', th: 'ดูข้อมูลการลงทุน' },
+
+  sandboxDetails: {
+    en: 'This is a sandbox. Use made-up details and any photo.',
+    th: 'นี่คือระบบทดลอง กรุณาใช้ข้อมูลสมมติและรูปใดก็ได้',
+  },
+  useMadeUpId: { en: 'Fill in a made-up ID', th: 'ใส่เลขประจำตัวสมมติ' },
+  sandboxReview: {
+    en: "In the sandbox you are the reviewer too: decide this case at the server's /staff page.",
+    th: 'ในระบบทดลอง คุณอนุมัติใบสมัครเองได้ที่หน้า /staff ของเซิร์ฟเวอร์',
+  },
 } satisfies Area;

@@ -25,7 +25,7 @@ export function BankAccountFields({ value, onChange, errorOf }: BankAccountField
           {t('kyc.bank')}
         </Text>
         <Tap
-          className={`min-h-14 flex-row items-center gap-2 rounded-field border bg-well px-4 py-2 ${bankError ? 'border-loss' : 'border-edge'}`}
+          className={`flex-row items-center gap-2 rounded-field border bg-well p-4 ${bankError ? 'border-loss' : 'border-edge'}`}
           onPress={() => setChoosing(true)}
         >
           <Text tone={bank ? 'ink' : 'ink-quiet'} className="flex-1">

@@ -52,14 +52,19 @@ export function CodeEntry({ sent, sender, onFilled, busy, error }: CodeEntryProp
         error={failure ? failureText(failure) : undefined}
       />
       <SandboxCode key={sender.submittedAt} to={sent.to} onUse={submit} />
-      <Button
-        variant="text"
-        size="small"
-        label={seconds > 0 ? t('kyc.resendIn', { seconds }) : t('kyc.resend')}
-        disabled={seconds > 0}
-        busy={sender.isPending || busy}
-        onPress={() => sender.mutate(sent.to)}
-      />
+      {seconds > 0 ? (
+        <Text tone="ink-quiet" className="py-2.5 text-center">
+          {t('kyc.resendIn', { seconds })}
+        </Text>
+      ) : (
+        <Button
+          variant="text"
+          size="small"
+          label={t('kyc.resend')}
+          busy={sender.isPending || busy}
+          onPress={() => sender.mutate(sent.to)}
+        />
+      )}
     </View>
   );
 }

@@ -15,6 +15,7 @@ import { Button, Field, FieldError, Loaded, Skeleton } from '@/components/ui';
 import { useT } from '@/i18n';
 import { Consent } from './Consent';
 import { ContactRow } from './ContactRow';
+import { MadeUpIdHint } from './SandboxHints';
 import { StepScreen } from './StepScreen';
 import type { StepProps } from './wizard';
 
@@ -64,6 +65,7 @@ export function DetailsStep({ wizard }: StepProps) {
       }
     >
       <PageTitle title={t('onboarding.detailsTitle')} hint={t('onboarding.detailsHint')} />
+      <MadeUpIdHint onUse={(nationalId) => wizard.type({ details: { ...details, nationalId } })} />
       <Field
         {...field('firstName')}
         label={t('onboarding.firstName')}

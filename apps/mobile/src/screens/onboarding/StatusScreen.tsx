@@ -11,6 +11,7 @@ import { Banner, Button, Header, Icon, Panel, Screen, Text } from '@/components/
 import { useT } from '@/i18n';
 import { useAppNavigation, useGoBack } from '@/navigation/hooks';
 import { ReviewerNote } from './ReviewerNote';
+import { SelfReviewHint } from './SandboxHints';
 
 const looks = {
   done: { icon: CheckCircleIcon, tone: 'gain', wash: 'bg-gain-wash' },
@@ -132,6 +133,7 @@ export function StatusScreen({
         <ProgressRow label={t('onboarding.stageReview')} progress={review} />
         <ProgressRow label={t('onboarding.stageBank')} progress={bank} />
       </Panel>
+      {stage === 'pending' && <SelfReviewHint />}
     </Screen>
   );
 }

@@ -25,8 +25,7 @@ export function StepScreen({ wizard, footer, onBack = wizard.back, children }: S
       header={
         <>
           <Header
-            title={t('onboarding.title')}
-            subtitle={progress}
+            title={progress}
             onBack={onBack}
             actions={
               <Button
