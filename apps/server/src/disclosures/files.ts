@@ -9,16 +9,16 @@ import {
   type Operator,
 } from '@sft/contract';
 import { z } from 'zod';
-import bond from './texts/bond.json';
-import crypto from './texts/crypto.json';
-import fund from './texts/fund.json';
-import hk_stock from './texts/hk_stock.json';
-import offshore_fund from './texts/offshore_fund.json';
-import privacy from './texts/privacy.json';
-import tax_fund from './texts/tax_fund.json';
-import terms from './texts/terms.json';
-import th_stock from './texts/th_stock.json';
-import us_stock from './texts/us_stock.json';
+import bond from './texts/bond.json' with { type: 'json' };
+import crypto from './texts/crypto.json' with { type: 'json' };
+import fund from './texts/fund.json' with { type: 'json' };
+import hk_stock from './texts/hk_stock.json' with { type: 'json' };
+import offshore_fund from './texts/offshore_fund.json' with { type: 'json' };
+import privacy from './texts/privacy.json' with { type: 'json' };
+import tax_fund from './texts/tax_fund.json' with { type: 'json' };
+import terms from './texts/terms.json' with { type: 'json' };
+import th_stock from './texts/th_stock.json' with { type: 'json' };
+import us_stock from './texts/us_stock.json' with { type: 'json' };
 
 const BUILT_IN: Record<DisclosureTopic, DisclosureText> = {
   th_stock,
