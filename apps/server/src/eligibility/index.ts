@@ -89,7 +89,9 @@ export function createEligibility(deps: EligibilityDeps): Eligibility {
     return (userId) => {
       const [account, acked] = [accounts.get(userId), acks.get(userId)];
       if (!account || !acked) throw new ApiError(401, 'unauthenticated');
-      return { ...account, acked, owes: debtors.has(userId) };
+      // Nothing may arrive in an account between the request to delete it and its erasure.
+      const suspended = account.suspended || account.deletionRequestedAt !== null;
+      return { ...account, suspended, acked, owes: debtors.has(userId) };
     };
   };
 

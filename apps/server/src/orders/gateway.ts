@@ -27,13 +27,18 @@ export function openGateway(deps: OrdersDeps, assetClass: AssetClass, epoch: num
   const unanswered = new Map<string, { userId?: string; askAtMs: number }>();
   let reconcileAtMs = 0;
   let unreachable = false;
+  let stopping = false;
   let closed = false;
+  let lastFailure: unknown;
   let exchanges = 0;
 
   const reconcileSoon = () => void (reconcileAtMs = 0);
   function failed(err: unknown) {
     reconcileSoon();
-    if (!(err instanceof VenueFailure) && !closed) log.error({ err }, 'work with the venue failed');
+    // All the news of a batch fails with one error, and one line tells of it.
+    if (err instanceof VenueFailure || closed || err === lastFailure) return;
+    lastFailure = err;
+    log.error({ err }, 'work with the venue failed');
   }
 
   const inbox = createGroupCommit((bulletins: Bulletin[]) => book(deps, assetClass, bulletins));
@@ -85,13 +90,13 @@ export function openGateway(deps: OrdersDeps, assetClass: AssetClass, epoch: num
   const sending = createWorker(async () => {
     // One fresh attempt to connect, so that a blink of the network rejects no order.
     if (!link.isUp()) unreachable = !(await link.ping());
-    if (closed) return;
+    if (closed || stopping) return;
     const commands = await claimCommands(database, assetClass, epoch);
     commands.forEach(send);
     if (commands.length === MAX_CLAIM) sending.wake();
   }, failed);
 
-  const reconciler = createReconciler({ database, assetClass, link, learn });
+  const reconciler = createReconciler({ database, log, assetClass, link, learn });
   const reconciling = createWorker(async () => {
     if (!link.isUp()) return;
     if (nowMs() >= reconcileAtMs) {
@@ -117,9 +122,12 @@ export function openGateway(deps: OrdersDeps, assetClass: AssetClass, epoch: num
     isUnreachable: () => unreachable && !closed,
     unansweredCount: () => unanswered.size,
     send: sending.wake,
-    /** Lets commands that have been claimed reach a venue that is connected. */
+    /** Closing drops what the socket still buffers, so claimed commands are seen to arrive first. */
     async flush() {
-      if (link.isUp()) await sending.idle();
+      if (!link.isUp()) return;
+      stopping = true;
+      await sending.idle();
+      await link.ping();
     },
     runDue() {
       sending.wake();

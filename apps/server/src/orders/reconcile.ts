@@ -1,5 +1,6 @@
 import { MAX_ORDERS_PER_STATUS_REQUEST, type PlatformMessage } from '@sft/contract/protocols';
 import { dec, isLive, type AssetClass } from '@sft/domain';
+import type { Logger } from 'pino';
 import { NIL } from 'uuid';
 import type { Database } from '../database';
 import type { VenueLink } from '../venues';
@@ -19,6 +20,7 @@ const AT_VENUE = `
 
 interface Reconciling {
   database: Database;
+  log: Pick<Logger, 'error'>;
   assetClass: AssetClass;
   link: VenueLink;
   /** Resolves once the news is booked. */
@@ -31,7 +33,7 @@ const agrees = (order: OrderRow, report: PlatformMessage<'order_update'>) =>
   dec(order.filledQty).eq(report.filledQuantity);
 
 /** Asks the venue what it knows. Each function rejects unless all that it learnt has been booked. */
-export function createReconciler({ database, assetClass, link, learn }: Reconciling) {
+export function createReconciler({ database, log, assetClass, link, learn }: Reconciling) {
   async function check(orders: OrderRow[]) {
     if (orders.length === 0) return;
     const answer = await link.request('order_status', { orderIds: orders.map(({ id }) => id) });
@@ -41,6 +43,9 @@ export function createReconciler({ database, assetClass, link, learn }: Reconcil
     async function settle(order: OrderRow) {
       const status = known.get(order.id);
       const checked: News = { type: 'checked', orderId: order.id, known: !!status, at: answer.at };
+      if (unknown.has(order.id) && order.status !== 'submitted') {
+        log.error({ orderId: order.id }, 'the venue has lost an order that it had accepted');
+      }
       if (!status) return unknown.has(order.id) ? learn(order.id, [checked]) : undefined;
       if (agrees(order, status.update)) return;
       const own = status.fills.filter((fill) => fill.orderId === order.id);

@@ -1,4 +1,4 @@
-import { dec, isLive, type Decimal } from '@sft/domain';
+import { dec, fundUnitsFor, isLive, type Decimal } from '@sft/domain';
 import type { Tx } from '../database';
 import { ApiError } from '../http';
 import { accountsOf } from './accounts';
@@ -37,15 +37,14 @@ export async function resolve(
 
     const news = fills.map(({ fillId, quantity, price }) => ({
       type: 'fill' as const,
-      // A fund order is priced once, for all of its amount.
-      amount: order.amount ?? undefined,
-      ...{
-        orderId,
-        fillId,
-        quantity: quantity.toFixed(),
-        price: price.toFixed(),
-        at: now.getTime(),
-      },
+      orderId,
+      fillId,
+      quantity: quantity.toFixed(),
+      price: price.toFixed(),
+      // The whole amount moved only if these are the units that it comes to.
+      amount:
+        order.amount && fundUnitsFor(order.amount, price).eq(quantity) ? order.amount : undefined,
+      at: now.getTime(),
     }));
     const booked = await readBookedFills(tx, news);
     for (const fill of news.filter((each) => !booked.has(keyOfFill(each)))) {
