@@ -4,6 +4,14 @@ import { largestAmount } from '../orders/sizing';
 
 export const DRIFT_LIMIT_POINTS = 5;
 
+/** A plan keeps only baht, and must be free to sell, which rules out tax-saving funds. */
+export function isPlanFund({
+  assetClass,
+  currency,
+}: Pick<InstrumentTerms, 'assetClass' | 'currency'>): boolean {
+  return currency === 'THB' && (assetClass === 'fund' || assetClass === 'offshore_fund');
+}
+
 export interface PlanTarget {
   /** Relative to the other funds' weights, so that three equal funds need no 33.33. */
   weight: Numeric;
