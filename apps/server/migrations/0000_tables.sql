@@ -121,6 +121,20 @@ CREATE TABLE "instruments" (
 	"simulated" boolean NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "insights" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"status" text NOT NULL,
+	"title" jsonb NOT NULL,
+	"body" jsonb NOT NULL,
+	"summary" jsonb NOT NULL,
+	"instrument_ids" jsonb NOT NULL,
+	"sample" boolean NOT NULL,
+	"version" integer NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"published_at" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "erasures" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"stage" text NOT NULL,
@@ -446,6 +460,8 @@ CREATE INDEX "conversion_quotes_by_expiry" ON "conversion_quotes" USING btree ("
 CREATE INDEX "transfers_by_user" ON "transfers" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "transfers_live" ON "transfers" USING btree ("user_id") WHERE due_at is not null;--> statement-breakpoint
 CREATE INDEX "transfers_due" ON "transfers" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
+CREATE INDEX "insights_published" ON "insights" USING btree ("status","published_at","id");--> statement-breakpoint
+CREATE INDEX "insights_changed" ON "insights" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE INDEX "erasures_due" ON "erasures" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "kyc_images_by_user" ON "kyc_images" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "kyc_queue" ON "kyc_submissions" USING btree ("status","sequence");--> statement-breakpoint
