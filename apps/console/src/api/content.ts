@@ -35,7 +35,11 @@ export const usePreview = (markdown: string) =>
 export const useLinkableInstruments = (q: string, kind: InsightKind) =>
   useQuery({
     queryKey: ['instruments', kind, q],
-    queryFn: ({ signal }) => api.findLinkableInstruments({ query: { q, kind }, signal }),
+    queryFn: ({ signal }) =>
+      api.listInstrumentsForStaff({
+        query: { q: q.slice(0, 100), limit: 8, class: kind === 'theme' ? 'fund' : undefined },
+        signal,
+      }),
     enabled: q !== '',
   });
 

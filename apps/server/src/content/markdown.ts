@@ -93,3 +93,6 @@ export function summaryOf(blocks: TextBlock[]): string {
   }
   return text;
 }
+
+/** For Markdown that has been accepted already. */
+export const blocksIn = (markdown: string) => blocksOf(parser.parse(markdown, {}));

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { defineRoute } from '../route';
 import {
   assetClassSchema,
-  decimalSchema,
   idParamsSchema,
   idSchema,
   instantSchema,
@@ -53,8 +52,6 @@ export const insightSummarySchema = z.object({
   summary: inBothLanguages(z.string()),
   instrumentIds: z.array(z.string()),
   instruments: z.array(linkedInstrumentSchema),
-  /** For a theme that can be started as a plan now: the least it takes in THB, and its highest risk. */
-  plan: z.object({ minAmount: decimalSchema, riskLevel: z.number().int() }).nullable(),
   sample: z.boolean(),
   authorRole: z.literal('staff'),
   publishedAt: instantSchema,
@@ -184,13 +181,5 @@ export const contentRoutes = {
     bodyLimit,
     body: z.object({ markdown: markdownSchema }),
     response: z.object({ blocks: z.array(textBlockSchema) }),
-  }),
-  findLinkableInstruments: defineRoute({
-    method: 'GET',
-    path: '/staff/instruments',
-    access: 'staff',
-    summary: 'Search for instruments to link; for a theme, only funds',
-    query: z.object({ q: z.string().max(80), kind: kindSchema }),
-    response: z.object({ items: z.array(linkedInstrumentSchema) }),
   }),
 };

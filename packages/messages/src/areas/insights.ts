@@ -25,8 +25,7 @@ export const insights = {
   explore: { en: 'Explore investments', th: 'สำรวจการลงทุน' },
   related: { en: 'In this article', th: 'หลักทรัพย์ที่เกี่ยวข้อง' },
   themeFunds: { en: 'Funds, in equal weights', th: 'กองทุนในธีม (สัดส่วนเท่ากัน)' },
-  startPlan: { en: 'Start a plan from {{amount}}', th: 'เริ่มลงทุนตั้งแต่ {{amount}}' },
-  themeClosed: { en: 'This theme cannot be started right now', th: 'ขณะนี้ยังเริ่มลงทุนตามธีมนี้ไม่ได้' },
+  startPlan: { en: 'Start as a plan', th: 'เริ่มลงทุนตามธีมนี้' },
   goneTitle: { en: 'This is no longer published', th: 'เนื้อหานี้ถูกถอนแล้ว' },
   goneMessage: {
     en: 'It was withdrawn. The latest pieces are in Insights.',
