@@ -37,8 +37,10 @@ export const pagedQuery: {
 export async function refreshSubjects(...subjects: string[]): Promise<void> {
   await Promise.all(
     subjects.map(async (subject) => {
-      // A first fetch that began before the change would otherwise be taken for a fresh one.
-      await queryClient.cancelQueries({ queryKey: [subject] });
+      // A first fetch that began before the change would be taken for a fresh one: let it end.
+      const queries = queryClient.getQueryCache().findAll({ queryKey: [subject] });
+      const firstFetches = queries.filter(({ state }) => state.data === undefined);
+      await Promise.allSettled(firstFetches.flatMap((query) => query.promise ?? []));
       await queryClient.invalidateQueries({ queryKey: [subject] });
     }),
   );

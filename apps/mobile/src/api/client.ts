@@ -30,12 +30,11 @@ async function renewTokens(): Promise<boolean> {
   if (!expiredToken || !credentials) return false;
   try {
     const session = await api.refreshSession({ body: { refreshToken: credentials.refreshToken } });
-    // The user may have signed out meanwhile.
-    if (currentToken() !== expiredToken) return false;
-    await adoptTokens(session);
-    return true;
+    // The user may have signed out meanwhile, or begun another session by recovering the account.
+    if (currentToken() === expiredToken) await adoptTokens(session);
   } catch (error) {
-    if (error instanceof ApiFailure && error.status === 401) return false;
-    throw error;
+    if (!(error instanceof ApiFailure && error.status === 401)) throw error;
   }
+  const token = currentToken();
+  return token !== null && token !== expiredToken;
 }

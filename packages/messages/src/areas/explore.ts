@@ -3,7 +3,7 @@ import type { Area } from '../wording';
 export const explore = {
   search: { en: 'Search by symbol or name', th: 'ค้นหาชื่อย่อหรือชื่อเต็ม' },
   products: { en: 'Products', th: 'ประเภทสินทรัพย์' },
-  watchlist: { en: 'Watchlist', th: 'รายการโปรด' },
+  watchlist: { en: 'Watchlist', th: 'รายการติดตาม' },
   everything: { en: 'Everything', th: 'ทั้งหมด' },
   offshoreStocks: { en: 'Offshore stocks', th: 'หุ้นต่างประเทศ' },
   screens: { en: 'Stock screens', th: 'คัดกรองหุ้น' },

@@ -2,7 +2,7 @@ import type { Book, MarketState, Quote } from '@sft/contract';
 import type { AssetClass } from '@sft/domain';
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { useOnScreen } from '@/navigation/use-on-screen';
+import { useOnScreen } from '@/shell/use-on-screen';
 import { useMarketData } from './market-data';
 import { watchedBooks, watchedQuotes, type Watched } from './subscriptions';
 

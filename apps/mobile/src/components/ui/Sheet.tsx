@@ -12,7 +12,7 @@ import { use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '@/i18n';
-import { useOnScreen } from '@/navigation/use-on-screen';
+import { useOnScreen } from '@/shell/use-on-screen';
 import { ThemeScope, usePalette, useScheme } from '@/theme';
 import { IconButton } from './IconButton';
 import { InSheetContext } from './SheetAwareInput';

@@ -1,6 +1,7 @@
 import { isFundClass, type AssetClass } from '@sft/domain';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 import { useFundHouses } from '@/api/hooks/instruments';
 import { instrumentName } from '@/components/finance';
 import { Button, Checkbox, Chip, Loaded, Sheet, Skeleton, Text } from '@/components/ui';
@@ -8,6 +9,8 @@ import { useLanguage, useT } from '@/i18n';
 import type { Filters } from './filters';
 
 const RISK_LEVELS = [1, 2, 3, 4, 5, 6, 7, 8];
+/** Some twenty houses scroll sideways, which keeps the buttons in view. */
+const HOUSE_ROWS = 4;
 
 interface FilterFormProps {
   /** None means every product. */
@@ -31,10 +34,14 @@ function ChipGroup({ label, children }: { label: string; children: ReactNode }) 
       <Text variant="label" tone="ink-quiet">
         {label}
       </Text>
-      <View className="flex-row flex-wrap gap-x-2">{children}</View>
+      {children}
     </View>
   );
 }
+
+/** Deals items into rows, so that they read down each column. */
+const dealInto = <Item,>(rowCount: number, items: Item[]) =>
+  Array.from({ length: rowCount }, (_, row) => items.filter((_, at) => at % rowCount === row));
 
 interface HouseChipsProps {
   classes: readonly AssetClass[];
@@ -46,18 +53,27 @@ function HouseChips({ classes, chosen, onChoose }: HouseChipsProps) {
   const t = useT();
   const language = useLanguage();
   return (
-    <Loaded query={useFundHouses(classes)} skeleton={<Skeleton className="h-24" />}>
+    <Loaded query={useFundHouses(classes)} skeleton={<Skeleton className="h-48" />}>
       {({ items }) => (
         <ChipGroup label={t('explore.fundHouse')}>
-          {items.map((house) => (
-            <Chip
-              key={house.name}
-              className="max-w-full"
-              label={instrumentName(house, language)}
-              selected={house.name === chosen?.name}
-              onPress={() => onChoose(house.name === chosen?.name ? undefined : house)}
-            />
-          ))}
+          <View className="-mx-5">
+            <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+              <View className="px-5">
+                {dealInto(HOUSE_ROWS, items).map((houses, row) => (
+                  <View key={row} className="flex-row gap-2">
+                    {houses.map((house) => (
+                      <Chip
+                        key={house.name}
+                        label={instrumentName(house, language)}
+                        selected={house.name === chosen?.name}
+                        onPress={() => onChoose(house.name === chosen?.name ? undefined : house)}
+                      />
+                    ))}
+                  </View>
+                ))}
+              </View>
+            </ScrollView>
+          </View>
         </ChipGroup>
       )}
     </Loaded>
@@ -77,16 +93,19 @@ function FilterForm({ classes, filters, onApply, onClose }: FilterFormProps) {
   return (
     <>
       <ChipGroup label={t('explore.riskLevel')}>
-        {RISK_LEVELS.map((level) => (
-          <Chip
-            key={level}
-            label={String(level)}
-            selected={level === draft.riskLevel}
-            onPress={() =>
-              setDraft({ ...draft, riskLevel: level === draft.riskLevel ? undefined : level })
-            }
-          />
-        ))}
+        <View className="flex-row flex-wrap justify-between">
+          {RISK_LEVELS.map((level) => (
+            <Chip
+              className="w-[23.5%]"
+              key={level}
+              label={String(level)}
+              selected={level === draft.riskLevel}
+              onPress={() =>
+                setDraft({ ...draft, riskLevel: level === draft.riskLevel ? undefined : level })
+              }
+            />
+          ))}
+        </View>
       </ChipGroup>
       {(everything || classes.includes('fund')) && (
         <Checkbox

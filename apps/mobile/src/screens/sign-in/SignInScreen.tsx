@@ -55,7 +55,7 @@ export function SignInScreen() {
     passwordSignIn.mutate({ login, password });
   }
 
-  if (sent) return <CodeStep sent={sent} onBack={() => setSent(undefined)} />;
+  if (sent) return <CodeStep sent={sent} sender={requestCode} onBack={() => setSent(undefined)} />;
 
   const loginError = refusal?.field === 'login' ? refusal : requestCode.error;
   const passwordError = refusal?.field === 'password' ? refusal : passwordSignIn.error;
