@@ -26,7 +26,6 @@ export const plans = {
   status_closed: { en: 'Closed', th: 'ปิดแล้ว' },
   funds: { en: 'What it holds', th: 'กองทุนในแผน' },
   fundFee: { en: '{{name}} · fee {{rate}}', th: '{{name}} · ค่าธรรมเนียม {{rate}}' },
-  amounts: { en: 'Your amounts', th: 'จำนวนเงินลงทุน' },
   initialAmount: { en: 'Initial amount', th: 'เงินลงทุนเริ่มต้น' },
   initialHint: {
     en: 'At least {{minimum}}. You have {{available}} available.',
