@@ -1,17 +1,12 @@
-import type { CashBalance, CashCurrency, Language } from '@sft/contract';
 import {
-  bangkokDay,
-  checkCash,
-  dec,
-  formatDate,
-  formatMoney,
-  sumOf,
-  withdrawableCash,
-  type Decimal,
-} from '@sft/domain';
+  checkWithdrawable,
+  type CashBalance,
+  type CashCurrency,
+  type Language,
+} from '@sft/contract';
+import { bangkokDay, sumOf, withdrawableCash, type Decimal } from '@sft/domain';
 import type { Session } from '../database';
 import { refusalError } from '../eligibility';
-import { ApiError } from '../http';
 import { EMPTY_BALANCE, MAIN_BOOK, mainAccount } from '../ledger';
 import type { CashDeps } from './deps';
 import { readLiveTransfers } from './records';
@@ -45,22 +40,7 @@ export async function readCash({ ledger, clock }: CashDeps, session: Session, us
   return { THB: await balanceIn('THB'), USD: await balanceIn('USD') };
 }
 
-/** Refuses an amount that cannot leave today, naming the first day on which it could. */
 export function requireWithdrawable(balance: CashBalance, amount: Decimal, language: Language) {
-  const { currency, available, withdrawable, unsettled } = balance;
-  const short = checkCash(amount, available, currency, 'amount');
-  if (short) throw refusalError(short);
-  if (amount.lte(withdrawable)) return;
-
-  const stillUnsettledAfter = (index: number) =>
-    sumOf(unsettled.slice(index + 1).map((day) => day.amount));
-  const { date } = unsettled.find((_, index) =>
-    amount.lte(dec(available).minus(stillUnsettledAfter(index))),
-  )!;
-  const params = {
-    withdrawable: formatMoney(withdrawable, currency),
-    date: formatDate(date, language),
-    settlementDate: date,
-  };
-  throw new ApiError(422, 'unsettled_cash', { field: 'amount', params });
+  const refusal = checkWithdrawable(balance, amount, language);
+  if (refusal) throw refusalError(refusal);
 }

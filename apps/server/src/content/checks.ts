@@ -1,8 +1,10 @@
-import type { InsightInput, Instrument } from '@sft/contract';
-import { isPlanFund, refusalOf, type Refusal } from '@sft/domain';
+import type { InsightInput, InsightSummary, Instrument } from '@sft/contract';
+import { isPlanFund, planMinimum, refusalOf, type Refusal } from '@sft/domain';
 import type { Catalog } from '../catalog';
 import { refusalError } from '../eligibility';
 import { parseMarkdown } from './markdown';
+
+type Linking = Pick<InsightInput, 'kind' | 'instrumentIds'>;
 
 const LANGUAGES = ['th', 'en'] as const;
 
@@ -31,7 +33,7 @@ function checkThemeFund(fund: Instrument): Refusal[] {
 
 function checkLinks(
   catalog: Catalog,
-  { kind, instrumentIds }: InsightInput,
+  { kind, instrumentIds }: Linking,
   forReaders: boolean,
 ): Refusal[] {
   const linked = instrumentIds.flatMap((id) => catalog.get(id) ?? []);
@@ -56,4 +58,14 @@ export function requireFit(
   const error = refusalError(first);
   error.detail.others = others;
   throw error;
+}
+
+/** What a plan on this piece would take, or null unless it is a theme that can be bought now. */
+export function planTermsOf(catalog: Catalog, piece: Linking): InsightSummary['plan'] {
+  if (piece.kind !== 'theme' || checkLinks(catalog, piece, true).length > 0) return null;
+  const funds = piece.instrumentIds.map((id) => catalog.require(id));
+  return {
+    minAmount: planMinimum(funds.map((instrument) => ({ weight: '1', instrument }))).toFixed(2),
+    riskLevel: Math.max(...funds.map((fund) => fund.riskLevel ?? 1)),
+  };
 }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { refusalError } from '../eligibility';
 import type { Feature } from '../foundation';
 import { ApiError, pageFrom, readCursor } from '../http';
+import { planTermsOf } from './checks';
 import { createEditing, type ContentDeps } from './editing';
 import { blocksIn, parseMarkdown } from './markdown';
 import { insights, type InsightRow } from './schema';
@@ -61,6 +62,7 @@ export function createContent(deps: ContentDeps) {
 
   const forReaders = (piece: Listed) => ({
     ...forStaff(piece),
+    plan: planTermsOf(catalog, piece),
     authorRole: 'staff' as const,
     publishedAt: (piece.publishedAt ?? piece.updatedAt).toISOString(),
   });

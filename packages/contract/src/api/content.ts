@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineRoute } from '../route';
 import {
   assetClassSchema,
+  decimalSchema,
   idParamsSchema,
   idSchema,
   instantSchema,
@@ -52,6 +53,8 @@ export const insightSummarySchema = z.object({
   summary: inBothLanguages(z.string()),
   instrumentIds: z.array(z.string()),
   instruments: z.array(linkedInstrumentSchema),
+  /** For a theme that can be started as a plan now: the least it takes in THB, and its highest risk. */
+  plan: z.object({ minAmount: decimalSchema, riskLevel: z.number().int() }).nullable(),
   sample: z.boolean(),
   authorRole: z.literal('staff'),
   publishedAt: instantSchema,

@@ -26,6 +26,7 @@ export const insights = {
   related: { en: 'In this article', th: 'หลักทรัพย์ที่เกี่ยวข้อง' },
   themeFunds: { en: 'Funds, in equal weights', th: 'กองทุนในธีม (สัดส่วนเท่ากัน)' },
   startPlan: { en: 'Start as a plan', th: 'เริ่มลงทุนตามธีมนี้' },
+  themeClosed: { en: 'Not open to new plans now', th: 'ขณะนี้ไม่เปิดรับแผนใหม่' },
   goneTitle: { en: 'This is no longer published', th: 'เนื้อหานี้ถูกถอนแล้ว' },
   goneMessage: {
     en: 'It was withdrawn. The latest pieces are in Insights.',

@@ -1,0 +1,43 @@
+import type { Transfer } from '@sft/contract';
+import { dec, formatMoney, formatTime } from '@sft/domain';
+import { View } from 'react-native';
+import { Figure, ListRow, Text } from '@/components/ui';
+import { useT } from '@/i18n';
+import { useAppNavigation } from '@/navigation/hooks';
+import { DayHeading } from './DayHeading';
+import { DIRECTION_ICONS, STATUS_TONES } from './transfer-look';
+
+export function TransferRow({ transfer, previousAt }: { transfer: Transfer; previousAt?: string }) {
+  const t = useT();
+  const navigation = useAppNavigation();
+  const { id, direction, amount, currency, conversion, status, createdAt } = transfer;
+  const change = conversion
+    ? formatMoney(conversion.proceeds, conversion.currency, { signed: true })
+    : formatMoney(direction === 'deposit' ? amount : dec(amount).neg(), currency, { signed: true });
+  const paid = conversion ? ` · ${formatMoney(dec(amount).neg(), currency)}` : '';
+  return (
+    <View>
+      <DayHeading at={createdAt} previousAt={previousAt} />
+      <ListRow
+        testID="transfer-row"
+        icon={DIRECTION_ICONS[direction]}
+        title={t(`cash.kind_${direction}`)}
+        subtitle={formatTime(createdAt) + paid}
+        onPress={() => navigation.navigate('TransferStatus', { transferId: id })}
+        trailing={
+          <View className="items-end">
+            <Figure
+              tone={status === 'failed' ? 'ink-quiet' : 'ink'}
+              className={status === 'failed' ? 'line-through' : undefined}
+            >
+              {change}
+            </Figure>
+            <Text variant="note" tone={STATUS_TONES[status]}>
+              {t(`cash.status_${status}`)}
+            </Text>
+          </View>
+        }
+      />
+    </View>
+  );
+}
