@@ -40,6 +40,10 @@ const config: ExpoConfig = {
     versionCode: Number(buildNumber),
     // The saved portfolio stays on this phone.
     allowBackup: false,
+    // Libraries ask for these, and the app needs none: photos come through the system's picker.
+    blockedPermissions: ['READ_MEDIA_IMAGES', 'SYSTEM_ALERT_WINDOW'].map(
+      (name) => `android.permission.${name}`,
+    ),
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/mark.png',

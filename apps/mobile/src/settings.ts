@@ -7,8 +7,11 @@ const SANDBOX_PORT = 8080;
 const built = z.object({ apiUrl: z.url().optional() }).parse(Constants.expoConfig?.extra ?? {});
 
 function findApiUrl(): string {
+  if (Platform.OS === 'web') return built.apiUrl ?? `${window.location.origin}/api`;
+  if (!__DEV__ && !built.apiUrl?.startsWith('https://')) {
+    throw new Error('A release build needs APP_API_URL, beginning with https://');
+  }
   if (built.apiUrl) return built.apiUrl;
-  if (Platform.OS === 'web') return `${window.location.origin}/api`;
   // In development, the sandbox runs on the computer that serves the bundle.
   const computer = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '');
   if (!computer) throw new Error('This build has no API address: set APP_API_URL');

@@ -1,7 +1,15 @@
 // The whole app against the real server. Importing this gives each test a new phone and stand-in.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Standin } from '@sft/cli/testing';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  cleanupAsync,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { AppState, Linking, type AppStateStatus } from 'react-native';
 import { queryClient } from '@/api/cache';
 import { App } from '@/App';
@@ -40,13 +48,9 @@ afterEach(async () => {
   await standin.close();
 });
 
-let running = false;
-
 /** Ends the app's process: what was only in memory is gone, and what it saved remains. */
 export async function quitApp() {
-  if (!running) return;
-  running = false;
-  await screen.unmountAsync().catch(() => undefined);
+  await cleanupAsync();
   queryClient.clear();
   useSession.setState(useSession.getInitialState(), true);
   useConnection.setState(useConnection.getInitialState(), true);
@@ -60,7 +64,6 @@ export async function launchApp(path?: string) {
   }
   Linking.getInitialURL = async () => (path ? `tonkla://${path}` : null);
   render(<App />);
-  running = true;
   await waitFor(() => expect(screen.queryAllByRole('button')).not.toHaveLength(0));
 }
 

@@ -1,5 +1,6 @@
 // Doubles for what needs a real phone. The app's own code, its device modules included, runs unchanged.
 /* eslint-disable @typescript-eslint/no-require-imports -- a mock factory cannot use imports */
+import { timeoutManager } from '@tanstack/react-query';
 import 'react-native-gesture-handler/jestSetup';
 import { phone as mockPhone } from './phone';
 
@@ -51,6 +52,7 @@ jest.mock('expo-constants', () => ({
 }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
+jest.mock('expo-screen-capture', () => ({ preventScreenCaptureAsync: jest.fn() }));
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn() }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('jail-monkey', () => ({ isJailBroken: () => mockPhone.rooted }));
@@ -137,6 +139,14 @@ jest.mock('expo-image-manipulator', () => {
     release: jest.fn(),
   };
   return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate: () => context } };
+});
+
+// The cache's five-minute timers must not keep the test process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (action, delayMs) => setTimeout(action, delayMs).unref(),
+  clearTimeout,
+  setInterval: (action, delayMs) => setInterval(action, delayMs).unref(),
+  clearInterval,
 });
 
 beforeEach(() => {

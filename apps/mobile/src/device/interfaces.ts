@@ -23,6 +23,11 @@ export interface RootCheck {
   isRooted(): boolean;
 }
 
+export interface AppSwitcher {
+  /** Keeps the system from picturing the app, where drawing a cover is not enough. */
+  hidePreview(): Promise<void>;
+}
+
 export interface Connectivity {
   /** Reports whether the device has a network at all. Returns a function that stops it. */
   watch(listener: (connected: boolean) => void): () => void;

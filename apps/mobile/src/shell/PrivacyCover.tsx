@@ -1,5 +1,6 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { AppState, View } from 'react-native';
+import { appSwitcher } from '@/device/app-switcher';
 import { useConnection } from '@/stores/connection';
 import { Logo } from './Logo';
 
@@ -12,6 +13,7 @@ function watchAppState(onChange: () => void) {
 export function PrivacyCover() {
   const inactive = useSyncExternalStore(watchAppState, () => AppState.currentState === 'inactive');
   const foreground = useConnection((state) => state.foreground);
+  useEffect(() => void appSwitcher.hidePreview(), []);
   if (foreground && !inactive) return null;
   return (
     <View testID="privacy-cover" className="absolute inset-0 items-center justify-center bg-page">

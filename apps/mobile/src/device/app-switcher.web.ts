@@ -1,0 +1,3 @@
+import type { AppSwitcher } from './interfaces';
+
+export const appSwitcher: AppSwitcher = { hidePreview: () => Promise.resolve() };
