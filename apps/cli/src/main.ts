@@ -4,8 +4,10 @@ import { program } from 'commander';
 import { CommandError } from './command-error';
 import { adjustCommand } from './commands/adjust';
 import { auditCommand } from './commands/audit';
+import { conformanceCommand } from './commands/conformance';
 import { controlCommands } from './commands/controls';
 import { exportCommand } from './commands/export';
+import { importCommand } from './commands/import';
 import { resolveCommand } from './commands/resolve';
 import { sandboxCommand } from './commands/sandbox';
 import { serveCommand } from './commands/serve';
@@ -22,6 +24,8 @@ const commands = [
   standinCommand,
   serveCommand,
   simulatorCommand,
+  conformanceCommand,
+  importCommand,
   auditCommand,
   adjustCommand,
   resolveCommand,

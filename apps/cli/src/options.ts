@@ -12,3 +12,8 @@ export const portOption = (fallback: number) =>
 
 export const hostOption = () =>
   new Option('--host <address>', 'the address to listen on').default('127.0.0.1');
+
+export function wholeNumber(text: string): number {
+  if (!/^\d{1,9}$/.test(text)) throw new InvalidArgumentError('Give a whole number.');
+  return Number(text);
+}

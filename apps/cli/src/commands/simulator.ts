@@ -9,6 +9,7 @@ import {
 } from '@sft/simulator';
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { CommandError } from '../command-error';
+import { portOption, wholeNumber } from '../options';
 import { stopOnSignal } from '../stop-on-signal';
 
 interface SimulatorCommandOptions {
@@ -22,11 +23,6 @@ interface SimulatorCommandOptions {
   now?: Date;
   scenario?: string;
   bankCallbacks?: string;
-}
-
-function wholeNumber(text: string): number {
-  if (!/^\d{1,9}$/.test(text)) throw new InvalidArgumentError('Give a whole number.');
-  return Number(text);
 }
 
 function instant(text: string): Date {
@@ -64,7 +60,7 @@ export const simulatorCommand = new Command('simulator')
   .description(
     'run the simulated venues, bank, analytics and inbox, and print the settings for them',
   )
-  .option('--port <number>', 'the loopback port; 0 takes a free one', wholeNumber, 8090)
+  .addOption(portOption(8090))
   .addOption(
     new Option('--market <kind>', 'simulated traders, or nothing but what is scripted')
       .choices(['live', 'script'])

@@ -72,9 +72,12 @@ describe('continuous trading', () => {
   });
 
   test('a watched book stays ten deep, uncrossed and on the grid while its price moves', () => {
-    const { watcher, run } = openLive();
+    const { watcher, run, moveTo } = openLive();
     watcher.send({ type: 'subscribe', id: 1, channel: 'book', symbols: ['PTT'] });
-    run(400);
+    for (const time of ['10:31', '10:45', '11:15', '12:00', '14:30']) {
+      moveTo(bangkok(time));
+      run(10);
+    }
     for (const { bids, offers } of watcher.all('depth')) {
       expect(dec(bids[0].price).lt(offers[0].price)).toBe(true);
       expect(Math.min(bids.length, offers.length)).toBeGreaterThanOrEqual(8);

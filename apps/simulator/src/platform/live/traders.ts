@@ -11,6 +11,8 @@ const REQUOTE_CHANCE = 0.3;
 const CUSTOMER_CHANCE = 0.2;
 /** A customer's order within this many levels of the best price draws a counterparty. */
 const REACH_LEVELS = 2;
+/** So does one within this share of a day's move, which is further where levels are close. */
+const REACH_OF_DAILY_MOVE = 0.15;
 
 /** One instrument's book, while someone is looking at it or has an order in it. */
 export interface Pit {
@@ -28,7 +30,8 @@ export function createTraders({ board, random, now }: EngineParts) {
     quantityWorth(instrument, board.kind.orderValue * scale * (0.1 + 3 * random() ** 2));
 
   function fairPrice(instrument: Instrument): Decimal {
-    return onGrid(board.today().ticks, instrument.curve(now()), instrument.band);
+    const { ticks, closesAt } = board.today();
+    return onGrid(ticks, instrument.curve(Math.min(now(), closesAt)), instrument.band);
   }
 
   /** Makers leave prices that fair value has moved away from, and stand on every empty level. */
@@ -55,13 +58,18 @@ export function createTraders({ board, random, now }: EngineParts) {
     });
   }
 
+  function isInReach(entry: Entry, ladder: Ladder): boolean {
+    const levels = ladder[entry.side].slice(0, REACH_LEVELS);
+    const away = board.kind.volatility * REACH_OF_DAILY_MOVE * (entry.side === 'buy' ? -1 : 1);
+    const [best] = levels;
+    return !best || [...levels, best.times(1 + away)].some((price) => accepts(entry, price));
+  }
+
   /** Clears the queue ahead of the best customer order in reach, and takes a part of that order. */
   function counterparty({ instrument, book, ladder }: Pit, side: Side): Entry[] {
     const index = book[side].findIndex((entry) => entry.order);
     const target = book[side][index];
-    const reach = ladder[side].slice(0, REACH_LEVELS).at(-1);
-    if (!target?.order || (reach && !accepts(target, reach)) || random() > CUSTOMER_CHANCE)
-      return [];
+    if (!target?.order || !isInReach(target, ladder) || random() > CUSTOMER_CHANCE) return [];
 
     const share = dec(target.order.update.quantity ?? '0').times((0.3 + 0.3 * random()).toFixed(2));
     const part = ceilToTick([{ from: '0', tick: instrument.quantityStep }], share);
