@@ -1,6 +1,6 @@
 import type { ChartRange } from '@sft/contract';
 import { useQuery } from '@tanstack/react-query';
-import { useOnScreen } from '@/navigation/use-on-screen';
+import { useOnScreen } from '@/shell/use-on-screen';
 import { useConnection } from '@/stores/connection';
 import { api } from '../client';
 import { usePortfolio } from './portfolio';

@@ -1,23 +1,14 @@
 import type { AmendOrderBody, Order, OrderFilter, PlaceOrderBody } from '@sft/contract';
-import { isLive } from '@sft/domain';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { useConnection } from '@/stores/connection';
 import { pagedQuery, refreshMoney } from '../cache';
 import { api } from '../client';
 import { keepNewerOrder, orderKey, storeOrder } from '../order-cache';
 
-const POLL_MS = 3000;
-
-/** While the stream is down, whatever shows a live order asks for it instead. */
-const useIsPolling = () => useConnection(({ streaming, foreground }) => foreground && !streaming);
-
 export function useOrder(id: string) {
-  const polling = useIsPolling();
   return useQuery({
     queryKey: orderKey(id),
     queryFn: ({ signal }) => api.getOrder({ params: { id }, signal }),
     structuralSharing: keepNewerOrder,
-    refetchInterval: ({ state }) => polling && !!state.data && isLive(state.data.status) && POLL_MS,
   });
 }
 
@@ -31,16 +22,11 @@ export function useOrderTimeline({ id, version }: Order) {
 }
 
 export function useOrders(filter: OrderFilter) {
-  const polling = useIsPolling();
   return useInfiniteQuery({
     ...pagedQuery,
     queryKey: ['orders', 'list', filter],
     queryFn: ({ pageParam, signal }) =>
       api.listOrders({ query: { ...filter, cursor: pageParam }, signal }),
-    refetchInterval: ({ state }) =>
-      polling &&
-      !!state.data?.pages.some((page) => page.items.some(({ status }) => isLive(status))) &&
-      POLL_MS,
   });
 }
 

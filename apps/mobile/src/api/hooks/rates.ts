@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useOnScreen } from '@/navigation/use-on-screen';
+import { useOnScreen } from '@/shell/use-on-screen';
 import { useConnection } from '@/stores/connection';
 import { api } from '../client';
 

@@ -1,3 +1,4 @@
+import { SandboxPin } from '@/components/finance';
 import { PinPad } from '@/components/keypad';
 import { Banner, Button, Sheet, Text } from '@/components/ui';
 import { useFailureText, useT } from '@/i18n';
@@ -25,6 +26,7 @@ export function ConfirmationSheet({ request, summary }: ConfirmationSheetProps) 
 
   return (
     <Sheet open={sheet.open} onClose={sheet.close} title={t(`confirm.title_${step.is}`)}>
+      {step.is === 'pin' && <SandboxPin />}
       {step.is === 'pin' && (
         <PinPad
           prompt={step.unlocked ? t('confirm.unlocked') : summary}

@@ -11,8 +11,7 @@ import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { View } from 'react-native';
 import { countOf, quantityText, termsText } from '@/components/trading';
-import { Icon, Text, type IconGlyph } from '@/components/ui';
-import { statusTones } from '@/components/ui/status-tones';
+import { Icon, statusTones, Text, type IconGlyph } from '@/components/ui';
 import { useFailureText, useLanguage, useT } from '@/i18n';
 import { stateOf, toneOfState, type OrderState } from './order-state';
 
