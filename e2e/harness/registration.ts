@@ -9,8 +9,8 @@ export const field = (page: Page, name: string) => page.getByRole('textbox', { n
 export async function signInByCode(page: Page, standin: Standin, to: string) {
   await field(page, 'Mobile number or e-mail').fill(to);
   await button(page, 'Send me a code').click();
-  await field(page, 'One-time code').waitFor();
-  await field(page, 'One-time code').fill(await codeSentTo(standin, to));
+  await field(page, 'Six-digit code').waitFor();
+  await field(page, 'Six-digit code').fill(await codeSentTo(standin, to));
 }
 
 export async function fillDetails(page: Page) {
