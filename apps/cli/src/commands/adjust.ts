@@ -172,6 +172,9 @@ const redemption = (kind: 'maturity' | 'delisting' | 'odd_lot', description: str
       })),
     );
 
+// Or `-1,500` would be taken for an option. A mistyped option is still refused, as an extra argument.
+for (const signed of [cash, units]) signed.allowUnknownOption();
+
 export const adjustCommand = new Command('adjust').description(
   'post cash or units through the ledger',
 );

@@ -202,6 +202,7 @@ describe('an operator follows the operations page', () => {
     await expect
       .poll(async () => JSON.stringify(await installation.askSimulator('/orders')))
       .toContain(stuck.id);
+    await simulate({ do: 'mode', mode: 'unreachable' });
     await simulate({ do: 'fill', orderId: stuck.id, quantity: '100', price: '2', fillId: 'T9' });
     const resolve = `resolve order ${stuck.id} --fill T9=100@2 --reference O1 --reason Phoned`;
     await run(`${resolve} --dry-run`);

@@ -173,7 +173,7 @@ test('PIN and code tries are counted across nodes, and an alert fires once', asy
   const api = nodes[0].clientFor(customer.token);
   await api.createAlert({ body: { instrumentId: cluster.pttId, condition: 'above', price: '22' } });
   await cluster.askSimulator('', { do: 'quote', symbol: 'PTT', price: '23' });
-  await expect.poll(() => sql('select active from alerts')).toEqual([{ active: false }]);
+  await expect.poll(() => api.listAlerts()).toMatchObject({ items: [{ active: false }] });
   // A graceful stop finishes whatever each node had begun.
   expect((await Promise.all(nodes.map((node) => node.stop()))).map((ended) => ended.code)).toEqual([
     0, 0,
