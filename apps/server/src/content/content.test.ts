@@ -94,30 +94,30 @@ test.each([
 test('a theme is published only if it can be bought, and then starts as a plan', async () => {
   const { database, catalog } = standin.backend;
   await database.transaction((tx) =>
-    catalog.setControl(tx, standin.idOf('YOM-GOLD-E'), 'sell_only'),
+    catalog.setControl(tx, standin.idOf('PIN-SET50-A'), 'sell_only'),
   );
   await catalog.idle();
   await expect(publish(theme())).rejects.toMatchObject({ code: 'theme_without_funds' });
-  await expect(publish(theme('WAN-TECH-E', 'PTT'))).rejects.toMatchObject({
+  await expect(publish(theme('WAN-HEALTH-E', 'PTT'))).rejects.toMatchObject({
     code: 'theme_fund_unsuitable',
     params: { symbol: 'PTT' },
   });
-  await expect(publish(theme('YOM-GOLD-E'))).rejects.toMatchObject({ code: 'theme_fund_closed' });
+  await expect(publish(theme('PIN-SET50-A'))).rejects.toMatchObject({ code: 'theme_fund_closed' });
 
-  const { id, version } = await publish(theme('WAN-TECH-E', 'PIN-WORLD-E', 'WAN-TECH-E'));
+  const { id, version } = await publish(theme('WAN-HEALTH-E', 'YOM-CLEAN-E', 'WAN-HEALTH-E'));
   await expect(
     editor.updateInsight({ params: { id }, body: { ...piece(theme()), version } }),
   ).rejects.toMatchObject({ code: 'theme_without_funds' });
 
   const { api, confirmation } = await standin.newInvestor();
+  const offer = await api.getThemeOffer({ params: { id } });
+  expect(offer).toMatchObject((await api.getInsight({ params: { id } })).plan);
   const start = () =>
     api.startPlan({
       key: randomUUID(),
       body: { themeId: id, initialAmount: '3000', acceptRisk: true, confirmation },
     });
-  expect(
-    (await api.getThemeOffer({ params: { id } })).funds.map((fund) => fund.targetPercent),
-  ).toEqual(['50.00', '50.00']);
+  expect(offer.funds.map((fund) => fund.targetPercent)).toEqual(['50.00', '50.00']);
   expect(await start()).toMatchObject({ themeId: id, status: 'active' });
   await editor.withdrawInsight(as({ id, version }));
   await expect(start()).rejects.toMatchObject({ status: 422 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { Transfer } from '@sft/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -41,7 +42,7 @@ export function ReviewStep({
     request.clearError();
     onBack();
   }
-  useBackKey(true, back);
+  useBackKey(useIsFocused(), back);
 
   return (
     <Screen
