@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Instrument, PlanEventKind } from '@sft/contract';
 import {
   bangkokDay,
@@ -131,8 +132,10 @@ export function changePlan(
 ): Promise<PlanRow> {
   return deps.ledger.transact([userId], async (books, tx) => {
     const desk = await openDesk(deps, books, tx, await readOwnPlan(tx, userId, id));
+    const before = { ...desk.plan };
     await change(desk);
-    await desk.save();
+    // A waiting plan is looked at every second, and must not make its app refetch each time.
+    if (!isDeepStrictEqual(before, desk.plan)) await desk.save();
     return desk.plan;
   });
 }

@@ -1,14 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { startStandin } from '@sft/cli/testing';
-import { afterEach, beforeEach, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeEach, expect, test } from 'vitest';
 
+// Tests share a stand-in until one of them moves its clock.
 let standin;
-beforeEach(async () => void (standin = await startStandin()));
-afterEach(async () => {
-  const { violations } = await standin.sandbox.getAudit();
-  await standin.close();
-  expect(violations).toEqual([]);
+let startedAt;
+beforeEach(async () => {
+  if (standin && standin.options.clock.now().getTime() === startedAt) return;
+  await standin?.close();
+  standin = await startStandin();
+  startedAt = standin.options.clock.now().getTime();
 });
+afterEach(async () => expect(await standin.sandbox.getAudit()).toEqual({ violations: [] }));
+afterAll(() => standin.close());
 
 const start = ({ api, confirmation }, body = {}, key = randomUUID()) =>
   api.startPlan({
@@ -135,6 +139,21 @@ test('sweeps that race, as on several nodes, take one contribution', async () =>
   standin.options.clock.moveTo(now);
   await Promise.all([1, 2, 3].map(() => standin.backend.plans.runDue(now)));
   expect(await investor.cash()).toMatchObject({ available: '5500.00' });
+});
+
+test('while the operator has paused orders a plan waits, and then invests', async () => {
+  const investor = await standin.newInvestor();
+  await start(investor, { monthlyAmount: '500' });
+  await fillAll(investor);
+  const { database, eligibility } = standin.backend;
+  const pause = (paused) =>
+    database.transaction((tx) => eligibility.setIntakePaused(tx, ['fund'], paused));
+  await pause(true);
+  await moveTo('2027-02-08');
+  expect(await liveOrders(investor)).toHaveLength(0);
+  await pause(false);
+  await moveTo('2027-02-09');
+  expect(await liveOrders(investor)).toHaveLength(3);
 });
 
 test('a plan stops buying when the risk profile has lapsed, and says so', async () => {

@@ -97,6 +97,7 @@ export async function showDetail(deps: PlansDeps, userId: string, id: string): P
 
   const summary = present(plan, contents);
   const stride = Math.ceil(history.length / MAX_CHART_POINTS);
+  const firstDay = bangkokDay(plan.createdAt);
   const lastDay = bangkokDay(plan.closedAt ?? deps.clock.now());
   const invested = contents.value.minus(contents.cash);
   const totalWeight = sumOf(plan.weights.map(({ weight }) => weight));
@@ -110,7 +111,10 @@ export async function showDetail(deps: PlansDeps, userId: string, id: string): P
       percent: percentText(value, invested),
     })),
     performance: [
-      ...history.filter((_point, index) => index % stride === 0),
+      ...(firstDay < lastDay
+        ? [{ day: firstDay, valueThb: plan.initialAmount, gainThb: '0.00' }]
+        : []),
+      ...history.filter(({ day }, index) => day > firstDay && index % stride === 0),
       { day: lastDay, valueThb: summary.valueThb, gainThb: summary.gainThb },
     ],
     events: events.map(({ kind, amount, at }) => ({ kind, amount, at: at.toISOString() })),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { startStandin } from '@sft/cli/testing';
+import { dec } from '@sft/domain';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 
 let standin;
@@ -133,4 +134,29 @@ test('the statement gives fees, realised gains and settlement dates, by page and
     (await api.listStatement({ query: { from: '2027-01-08', to: '2027-01-08' } })).items,
   ).toHaveLength(1);
   expect((await (await standin.newInvestor()).api.listStatement()).items).toEqual([]);
+});
+
+test('a split between a purchase and a sale makes no gain, and takes its place in the statement', async () => {
+  const investor = await holderSinceYesterday();
+  await trade(investor, 'buy', 'PTT', '100', '20');
+  await quote('PTT', '2', '2');
+  const instrument = standin.backend.catalog.get(standin.idOf('PTT'));
+  await standin.backend.operations.adjust(
+    { instrument, kind: 'split', newUnits: dec(10), oldUnits: dec(1), closeBefore: dec(20) },
+    { reference: 'S1', reason: 'Par change', by: { operator: 'test' } },
+  );
+  await trade(investor, 'sell', 'PTT', '500', '2');
+  expect(await investor.api.getPortfolio()).toMatchObject({
+    dayChangeThb: '0.00',
+    holdings: [{ quantity: '1500', avgCost: '1.95' }],
+  });
+
+  const lines = [];
+  let cursor;
+  do {
+    const page = await investor.api.listStatement({ query: { limit: 1, cursor } });
+    lines.push(...page.items.map((line) => line.adjustment ?? line.side));
+    cursor = page.nextCursor;
+  } while (cursor);
+  expect(lines).toEqual(['split', 'sell', 'buy', 'buy']);
 });

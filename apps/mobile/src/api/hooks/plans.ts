@@ -8,14 +8,6 @@ export type StartPlanBody = RouteInput<typeof routes.startPlan>['body'];
 export const usePlanModels = () =>
   useQuery({ queryKey: ['plan-models'], queryFn: ({ signal }) => api.listPlanModels({ signal }) });
 
-export const useThemes = () =>
-  useInfiniteQuery({
-    ...pagedQuery,
-    queryKey: ['content', 'themes'],
-    queryFn: ({ pageParam, signal }) =>
-      api.listInsights({ query: { kind: 'theme', cursor: pageParam }, signal }),
-  });
-
 /** The model or published theme that a plan would follow. Null for a model that is gone. */
 export const usePlanOffer = ({ modelId, themeId }: { modelId?: string; themeId?: string }) =>
   useQuery({

@@ -1,20 +1,17 @@
-import { formatMoney } from '@sft/domain';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge, Icon, Tap, Text } from '@/components/ui';
-import { useT } from '@/i18n';
 
 interface OfferCardProps {
   title: string;
-  terms: { riskLevel: number; minAmount: string };
+  subtitle: string;
   badge?: string;
   onPress: () => void;
   children: ReactNode;
 }
 
-export function OfferCard({ title, terms, badge, onPress, children }: OfferCardProps) {
-  const t = useT();
+export function OfferCard({ title, subtitle, badge, onPress, children }: OfferCardProps) {
   return (
     <Tap className="gap-item rounded-panel border border-rule p-4" onPress={onPress}>
       <View className="flex-row items-center gap-2">
@@ -26,10 +23,7 @@ export function OfferCard({ title, terms, badge, onPress, children }: OfferCardP
             {badge ? <Badge tone="link" label={badge} /> : null}
           </View>
           <Text variant="note" tone="ink-quiet">
-            {t('plans.offerTerms', {
-              level: terms.riskLevel,
-              amount: formatMoney(terms.minAmount, 'THB'),
-            })}
+            {subtitle}
           </Text>
         </View>
         <Icon icon={CaretRightIcon} tone="ink-quiet" size={16} />

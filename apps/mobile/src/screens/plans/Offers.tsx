@@ -1,12 +1,15 @@
+import { formatMoney } from '@sft/domain';
 import { View } from 'react-native';
+import { useInsights } from '@/api/hooks/insights';
 import { useMe } from '@/api/hooks/me';
-import { usePlanModels, useThemes } from '@/api/hooks/plans';
-import { Loaded, Section, Text } from '@/components/ui';
+import { usePlanModels } from '@/api/hooks/plans';
+import { Loaded, Section, StepBar, Text } from '@/components/ui';
 import { useLanguage, useT } from '@/i18n';
 import { useAppNavigation } from '@/navigation/hooks';
 import { OfferCard } from './OfferCard';
 import { ShowMore } from './ShowMore';
-import { WeightBar } from './WeightBar';
+
+const RISK_LEVELS = 5;
 
 export function Models() {
   const t = useT();
@@ -24,11 +27,18 @@ export function Models() {
               <OfferCard
                 key={model.id}
                 title={model.name[language]}
-                terms={model}
+                subtitle={t('plans.offerTerms', {
+                  level: model.riskLevel,
+                  amount: formatMoney(model.minAmount, 'THB'),
+                })}
                 badge={model.riskLevel === userLevel ? t('plans.yourLevel') : undefined}
                 onPress={() => navigation.navigate('StartPlan', { modelId: model.id })}
               >
-                <WeightBar percents={model.funds.map(({ targetPercent }) => targetPercent)} />
+                <StepBar
+                  count={RISK_LEVELS}
+                  filled={model.riskLevel}
+                  label={t('plans.riskLevel', { level: model.riskLevel })}
+                />
               </OfferCard>
             ))}
           </View>
@@ -42,29 +52,26 @@ export function Themes() {
   const t = useT();
   const language = useLanguage();
   const navigation = useAppNavigation();
-  const query = useThemes();
+  const query = useInsights('theme');
   const themes = query.data?.pages.flatMap(({ items }) => items);
-  if (themes?.every(({ plan }) => !plan) && !query.hasNextPage) return null;
+  if (themes?.length === 0) return null;
   return (
     <Section title={t('plans.themes')}>
       <Loaded query={query}>
         {() => (
           <View className="gap-2">
-            {themes?.map(
-              ({ id, title, summary, plan }) =>
-                plan && (
-                  <OfferCard
-                    key={id}
-                    title={title[language]}
-                    terms={plan}
-                    onPress={() => navigation.navigate('StartPlan', { themeId: id })}
-                  >
-                    <Text variant="note" tone="ink-soft" numberOfLines={2}>
-                      {summary[language]}
-                    </Text>
-                  </OfferCard>
-                ),
-            )}
+            {themes?.map(({ id, title, summary, instruments }) => (
+              <OfferCard
+                key={id}
+                title={title[language]}
+                subtitle={instruments.map(({ symbol }) => symbol).join(' · ')}
+                onPress={() => navigation.navigate('StartPlan', { themeId: id })}
+              >
+                <Text variant="note" tone="ink-soft" numberOfLines={2}>
+                  {summary[language]}
+                </Text>
+              </OfferCard>
+            ))}
             <ShowMore query={query} />
           </View>
         )}

@@ -1,11 +1,10 @@
 import type { RoboPlan } from '@sft/contract';
 import { formatDate } from '@sft/domain';
 import { View } from 'react-native';
-import { Change } from '@/components/finance';
+import { Change, useMoneyText } from '@/components/finance';
 import { Figure, Tap, Text } from '@/components/ui';
 import { useLanguage, useT } from '@/i18n';
 import { useAppNavigation } from '@/navigation/hooks';
-import { useMoneyText } from '../home/use-money-text';
 import { PlanStatusBadge } from './PlanStatusBadge';
 
 export function PlanCard({ plan }: { plan: RoboPlan }) {
