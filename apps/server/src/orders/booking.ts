@@ -3,12 +3,13 @@ import type { AssetClass } from '@sft/domain';
 import type { Tx } from '../database';
 import type { Books } from '../ledger';
 import { accountsOf } from './accounts';
-import { openChanges } from './changes';
+import { acknowledge, isPlainAcknowledgement } from './acknowledge';
+import { openChanges, orderChanged } from './changes';
 import type { OrdersDeps } from './deps';
 import { applyNews, type News } from './news';
 import type { OrderRow } from './schema';
 import type { Step } from './step';
-import { keyOfFill, readBookedFills, readOrders } from './store';
+import { keyOfFill, readBookedFills, lockOrders } from './store';
 
 /** News of one order, which takes effect in this order and all together. */
 export interface Bulletin {
@@ -30,7 +31,7 @@ async function applyBulletins(
   books: Books,
   tx: Tx,
 ): Promise<Map<string, OrderRow>> {
-  const rows = await readOrders(tx, new Set(bulletins.map(({ orderId }) => orderId)));
+  const rows = await lockOrders(tx, new Set(bulletins.map(({ orderId }) => orderId)));
   // A venue has no say over the orders of another.
   const orders = new Map(
     rows.filter((row) => row.assetClass === assetClass).map((row) => [row.id, row]),
@@ -59,12 +60,12 @@ async function applyBulletins(
   return orders;
 }
 
-/** Books a venue's news in one transaction. Gives each order as it then is, if it is ours. */
-export async function book(
+async function bookUnderLock(
   deps: OrdersDeps,
   assetClass: AssetClass,
   bulletins: Bulletin[],
-): Promise<(OrderRow | undefined)[]> {
+): Promise<Map<string, OrderRow>> {
+  if (bulletins.length === 0) return new Map();
   const unowned = bulletins.filter(
     ({ userId, orderId }) => !userId && idSchema.safeParse(orderId).success,
   );
@@ -78,8 +79,37 @@ export async function book(
   for (const { orderId, userId } of bulletins) if (userId) owners.set(orderId, userId);
 
   const ours = bulletins.filter(({ orderId }) => owners.has(orderId));
-  const orders = await deps.ledger.transact(owners.values(), (books, tx) =>
+  return deps.ledger.transact(owners.values(), (books, tx) =>
     applyBulletins(deps, assetClass, ours, books, tx),
   );
-  return bulletins.map(({ orderId }) => orders.get(orderId));
+}
+
+async function bookAcknowledgements(
+  { database, clock, events }: OrdersDeps,
+  assetClass: AssetClass,
+  bulletins: Bulletin[],
+): Promise<Set<string>> {
+  const reports = bulletins.flatMap(({ news }) => news).filter(isPlainAcknowledgement);
+  if (reports.length === 0) return new Set();
+  return database.transaction(async (tx) => {
+    const accepted = await acknowledge(tx, assetClass, reports, clock.now());
+    events.publish(tx, orderChanged, accepted);
+    return new Set(accepted.map(({ id }) => id));
+  });
+}
+
+/** Books a venue's news. Gives each order as it then is, or nothing if it is not ours. */
+export async function book(
+  deps: OrdersDeps,
+  assetClass: AssetClass,
+  bulletins: Bulletin[],
+): Promise<(OrderRow | 'accepted' | undefined)[]> {
+  const accepted = await bookAcknowledgements(deps, assetClass, bulletins);
+  const rest = bulletins.filter(
+    ({ orderId, news }) => !accepted.has(orderId) || !news.every(isPlainAcknowledgement),
+  );
+  const orders = await bookUnderLock(deps, assetClass, rest);
+  return bulletins.map(
+    ({ orderId }) => orders.get(orderId) ?? (accepted.has(orderId) ? 'accepted' : undefined),
+  );
 }

@@ -10,7 +10,7 @@ import { withdrawUnsent } from './outbox';
 import { readOwnOrder } from './reads';
 import { requestCancel } from './requests';
 import type { OrderRow } from './schema';
-import { readLiveOrders } from './store';
+import { lockOrders, readLiveOrders } from './store';
 
 export type CancelFilter = Pick<OrderFilter, 'side' | 'class' | 'instrumentId' | 'holding'>;
 
@@ -27,7 +27,11 @@ const matches = (
 export function createCancelling(deps: OrdersDeps) {
   const { clock, ledger } = deps;
 
-  async function cancelLive(orders: OrderRow[], books: Books, tx: Tx): Promise<OrderRow[]> {
+  async function cancelLive(chosen: OrderRow[], books: Books, tx: Tx): Promise<OrderRow[]> {
+    const orders = await lockOrders(
+      tx,
+      chosen.map(({ id }) => id),
+    );
     const withdrawn = await withdrawUnsent(tx, orders);
     const neverLeft = (order: OrderRow) => order.sendAt !== null || withdrawn.has(order.id);
     await books.load(orders.filter(neverLeft).map(heldAccountOf));

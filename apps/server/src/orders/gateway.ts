@@ -45,8 +45,9 @@ export function openGateway(deps: OrdersDeps, assetClass: AssetClass, epoch: num
 
   async function learn(orderId: string, news: News[]) {
     exchanges += 1;
-    const order = await inbox.add({ orderId, news, userId: unanswered.get(orderId)?.userId });
-    if (!order) log.error({ news }, 'the venue spoke of an order that is not ours');
+    const booked = await inbox.add({ orderId, news, userId: unanswered.get(orderId)?.userId });
+    const order = booked === 'accepted' ? undefined : booked;
+    if (!booked) log.error({ news }, 'the venue spoke of an order that is not ours');
     if (order && isUnanswered(order)) expectAnswer(orderId, order.userId);
     else unanswered.delete(orderId);
     return order;

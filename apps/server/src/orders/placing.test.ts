@@ -1,5 +1,7 @@
 import { newTrader, startStandin, type Standin } from '@sft/cli/testing';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { applyNews } from './news';
+import { readOrders } from './store';
 
 let standin: Standin;
 beforeAll(async () => void (standin = await startStandin()));
@@ -20,6 +22,27 @@ describe('an investor trades a Thai stock', () => {
     const open = await trader.latest(reply);
     expect(open).toMatchObject({ status: 'open', pending: false });
     expect(open.version).toBeGreaterThan(reply.version);
+  });
+
+  test('an acknowledgement leaves the same order by the short cut as by the ordinary way', async () => {
+    const trader = await newTrader(standin);
+    const stored = async ({ id }: { id: string }) => {
+      const { database } = standin.backend;
+      const [row] = await readOrders(database, [id]);
+      const [written] = await database.query<{ history: object[] }>(
+        'select history from orders where id = $1',
+        [id],
+      );
+      return { order: row!, history: written!.history };
+    };
+    await standin.sandbox.setPlatformMode({ body: { mode: 'slow' } });
+    const pending = await trader.place();
+    const before = await stored(pending);
+    await standin.sandbox.setPlatformMode({ body: { mode: 'normal' } });
+    const { update } = standin.simulator.platform.order(pending.id)!;
+    expect(applyNews(before.order, update, standin.backend.clock.now())).toMatchObject(
+      await stored(pending),
+    );
   });
 
   test('fills below the limit give the difference back, and the timeline tells all of it', async () => {

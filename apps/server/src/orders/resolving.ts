@@ -9,7 +9,7 @@ import { withdrawUnsent } from './outbox';
 import { REASONS } from './reasons';
 import { close } from './requests';
 import type { OrderRow } from './schema';
-import { keyOfFill, readBookedFills, readOrders } from './store';
+import { keyOfFill, lockOrders, readBookedFills, readOrders } from './store';
 
 /** What the operator has learnt from the venue by other means. */
 export interface Resolution {
@@ -28,7 +28,7 @@ export async function resolve(
   if (!found) throw new ApiError(404, 'not_found');
 
   return deps.ledger.transact([found.userId], async (books, tx) => {
-    let [order = found] = await readOrders(tx, [orderId]);
+    let [order = found] = await lockOrders(tx, [orderId]);
     if (!isLive(order.status)) throw new ApiError(409, 'order_finished');
     const now = deps.clock.now();
     await withdrawUnsent(tx, [order]);

@@ -65,6 +65,10 @@ const LIVE_OF_USER = `
 export const readOrders = (session: Session, ids: Iterable<string>) =>
   session.query<OrderRow>(BY_IDS, [[...ids]]);
 
+/** For orders that are about to change. An acknowledgement takes no user's lock, only the row's. */
+export const lockOrders = (tx: Tx, ids: Iterable<string>) =>
+  tx.query<OrderRow>(`${BY_IDS} for no key update`, [[...ids]]);
+
 export const readLiveOrders = (session: Session, userId: string) =>
   session.query<OrderRow>(LIVE_OF_USER, [userId]);
 
