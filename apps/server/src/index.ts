@@ -14,3 +14,5 @@ export * from './server';
 export type { Settings } from './settings';
 export * from './operations';
 export { totpAt } from './staff';
+export { changedFields, instrumentIdOf } from './catalog';
+export type { SavedPrice } from './quotes';
