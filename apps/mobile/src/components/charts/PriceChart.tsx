@@ -80,7 +80,8 @@ export function PriceChart(props: PriceChartProps) {
       onResponderTerminate={() => onPick(null)}
     >
       {chart && (
-        <View className="pointer-events-none">
+        // A touch must land on the chart itself, for its position to be measured from the chart's edge.
+        <View style={{ pointerEvents: 'none' }}>
           <Svg width={width} height={height}>
             <Path d={chart.volume} fill={palette.edge} fillOpacity={0.3} />
             {levels.map(({ color: stroke }, index) => {

@@ -39,6 +39,11 @@ describe('the price chart', () => {
     expect(chart.lowest.y).toBe(188);
   });
 
+  test('one huge bar does not flatten the volume of the others', () => {
+    const chart = prices([flat(20, 100), flat(21, 100), flat(22, 1e6)]);
+    expect(chart.volume).toBe('M44 239h12v9h-12ZM144 239h12v9h-12ZM244 212h12v36h-12Z');
+  });
+
   test('stretches to a nearby previous close', () => {
     const chart = prices([flat(21), flat(22)], { levels: [20] });
     expect(chart.levelRows).toEqual([224]);

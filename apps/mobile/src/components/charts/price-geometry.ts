@@ -34,6 +34,7 @@ interface PriceLayout {
 
 const LABEL_ROOM = 24;
 const VOLUME_HEIGHT = 36;
+const TALLEST_IN_MEDIANS = 4;
 const WIDEST_CANDLE = 12;
 /** A level may stretch the scale by this share of the price; further off it would flatten the line. */
 const LEVEL_REACH = 0.03;
@@ -48,8 +49,8 @@ export function layOutPrices(layout: PriceLayout): PriceGeometry | undefined {
   const reach = Math.max(prices.max - prices.min, prices.max * LEVEL_REACH);
   const isNear = (value: number) => value >= prices.min - reach && value <= prices.max + reach;
 
-  const largestVolume = bars.reduce((largest, bar) => Math.max(largest, bar.volume), 0);
-  const floor = height - (largestVolume > 0 ? VOLUME_HEIGHT : 0);
+  const fullVolume = fullVolumeOf(bars);
+  const floor = height - (fullVolume > 0 ? VOLUME_HEIGHT : 0);
   const bottom = floor - LABEL_ROOM;
   const nearValues = levels.filter(isNear);
   const yOf = verticalScale(extentOf([...highs, ...lows, ...nearValues]), LABEL_ROOM, bottom);
@@ -68,7 +69,7 @@ export function layOutPrices(layout: PriceLayout): PriceGeometry | undefined {
 
   const volumeBar = (bar: Bar, index: number) => {
     if (bar.volume <= 0) return '';
-    const tall = Math.max((bar.volume / largestVolume) * VOLUME_HEIGHT, 1);
+    const tall = Math.max(Math.min(bar.volume / fullVolume, 1) * VOLUME_HEIGHT, 1);
     return boxPath(xOf(index) - body / 2, height - tall, body, tall);
   };
 
@@ -88,6 +89,16 @@ export function layOutPrices(layout: PriceLayout): PriceGeometry | undefined {
     highest: placeExtreme(highs, Math.max(...highs)),
     lowest: placeExtreme(lows, Math.min(...lows)),
   };
+}
+
+/** The volume of a full-height bar. An auction can dwarf the whole day, so such a bar is cut off. */
+function fullVolumeOf(bars: readonly Bar[]): number {
+  const volumes = bars
+    .map((bar) => bar.volume)
+    .filter((volume) => volume > 0)
+    .sort((a, b) => a - b);
+  const median = volumes[Math.floor(volumes.length / 2)] ?? 0;
+  return Math.min(volumes.at(-1) ?? 0, median * TALLEST_IN_MEDIANS);
 }
 
 function candlePath(bar: Bar, x: number, width: number, yOf: (price: number) => number): string {

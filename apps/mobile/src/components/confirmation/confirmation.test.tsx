@@ -14,7 +14,7 @@ async function enrolledInvestor() {
 async function reviewOrder(investor) {
   await openTicket(investor, 'PTT');
   await press('Review buy');
-  return screen.findByRole('button', { name: 'Confirm buy' });
+  return screen.findByRole('button', { name: 'Confirm buy', disabled: false });
 }
 
 test('with biometrics, a double tap on Confirm sends one order and asks for no PIN', async () => {
@@ -30,6 +30,12 @@ test('with biometrics, a double tap on Confirm sends one order and asks for no P
   await expectText('order-state', 'Open');
   await standin.settle();
   expect(await ordersOf(investor)).toHaveLength(1);
+});
+
+test('a double tap on Review does not land on Confirm', async () => {
+  await openTicket(await enrolledInvestor(), 'PTT');
+  fireEvent.press(await screen.findByRole('button', { name: 'Review buy', disabled: false }));
+  expect(screen.getByRole('button', { name: 'Confirm buy' })).toBeDisabled();
 });
 
 test('a declined biometric check falls back to the PIN, and can be tried again', async () => {

@@ -57,7 +57,7 @@ interface StatisticProps {
 const Statistic = memo(function Statistic({ name, value, width }: StatisticProps) {
   const t = useT();
   return (
-    <View accessible className={width}>
+    <View accessible className={`justify-between ${width}`}>
       <Text variant="fine" tone="ink-quiet">
         {t(name)}
       </Text>

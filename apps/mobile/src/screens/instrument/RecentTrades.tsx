@@ -37,10 +37,10 @@ export function RecentTrades({ instrument }: { instrument: Instrument }) {
 }
 
 const COLUMNS = [
-  { name: 'time', className: 'w-[24%]' },
-  { name: 'side', className: 'w-[16%]' },
-  { name: 'volume', className: 'w-[28%] text-right' },
-  { name: 'price', className: 'w-[32%] text-right' },
+  { name: 'time', className: 'min-w-[26%] shrink-0 pr-2' },
+  { name: 'side', className: 'shrink-0' },
+  { name: 'volume', className: 'flex-1 text-right' },
+  { name: 'price', className: 'min-w-[28%] shrink-0 pl-2 text-right' },
 ] as const;
 const [TIME, SIDE, VOLUME, PRICE] = COLUMNS;
 

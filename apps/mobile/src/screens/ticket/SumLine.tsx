@@ -20,11 +20,15 @@ export const SumLine = memo(function SumLine(props: Line & { strong?: boolean })
         {label}
       </Text>
       {words ? (
-        <Text variant="label" tone="ink-soft">
+        <Text variant="label" tone="ink-soft" className="max-w-[65%] shrink-0 text-right">
           {value}
         </Text>
       ) : (
-        <Figure size={strong ? 'row' : 'note'} tone={strong ? 'ink' : 'ink-soft'}>
+        <Figure
+          className="shrink-0"
+          size={strong ? 'row' : 'note'}
+          tone={strong ? 'ink' : 'ink-soft'}
+        >
           {value}
         </Figure>
       )}

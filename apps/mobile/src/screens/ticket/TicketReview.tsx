@@ -16,12 +16,25 @@ import { orderBody } from './order-body';
 import { ReviewFigures } from './ReviewFigures';
 import type { TicketForm } from './use-ticket-form';
 
+/** Confirm appears where Review was, and a face check needs no touch: a double tap must not reach it. */
+const ARM_AFTER_MS = 400;
+
+function useArmed(): boolean {
+  const [armed, setArmed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setArmed(true), ARM_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return armed;
+}
+
 export function TicketReview({ form, onBack }: { form: TicketForm; onBack: () => void }) {
   const t = useT();
   const language = useLanguage();
   const failureText = useFailureText();
   const navigation = useAppNavigation();
   const block = useMoneyGate('trade');
+  const armed = useArmed();
   const [disclosing, setDisclosing] = useState(false);
   const request = useMoneyRequest({
     kind: 'order',
@@ -85,7 +98,7 @@ export function TicketReview({ form, onBack }: { form: TicketForm; onBack: () =>
               label={t(`ticket.confirm_${draft.side}`)}
               className="flex-[2]"
               busy={request.busy}
-              disabled={!!block || !!obstacle || (!!riskNotice && !draft.acceptRisk)}
+              disabled={!armed || !!block || !!obstacle || (!!riskNotice && !draft.acceptRisk)}
               onPress={investor.disclosureAcked ? request.start : () => setDisclosing(true)}
             />
           </View>

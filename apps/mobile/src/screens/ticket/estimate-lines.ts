@@ -34,14 +34,18 @@ interface Estimated {
 const present = (lines: (Line | false | null)[]) => lines.filter((line) => !!line);
 
 /** The parts of the total, in the order in which they add up. */
-export function costLines({ estimate, facts, t, language }: Estimated): Line[] {
+export function costLines({ draft, estimate, facts, t, language }: Estimated): Line[] {
   const { assetClass, currency } = facts.instrument;
   const { payCurrency, fxRate, navDate } = estimate;
-  const money = (id: 'value' | 'accruedInterest' | 'commission' | 'regulatoryFee'): Line => ({
+  const money = (
+    id: 'value' | 'accruedInterest' | 'commission' | 'regulatoryFee',
+    sign = 1,
+  ): Line => ({
     id,
     label: t(`ticket.${id}`),
-    value: formatMoney(estimate[id], payCurrency),
+    value: formatMoney(estimate[id].times(sign), payCurrency),
   });
+  const feeSign = draft.side === 'sell' ? -1 : 1;
   const isFund = isFundClass(assetClass);
   return present([
     navDate !== null && {
@@ -67,8 +71,8 @@ export function costLines({ estimate, facts, t, language }: Estimated): Line[] {
       value: inBaht(estimate.valueThb),
     },
     assetClass === 'bond' && money('accruedInterest'),
-    money('commission'),
-    CLASS_RULES[assetClass].feeLine === 'regulatory' && money('regulatoryFee'),
+    money('commission', feeSign),
+    CLASS_RULES[assetClass].feeLine === 'regulatory' && money('regulatoryFee', feeSign),
   ]);
 }
 
