@@ -69,8 +69,16 @@ export function createBoard(options: BoardOptions) {
     return kind.dealing === 'nav' ? lastCutOff(listing, calendar, at) : at;
   }
 
+  function valueAt({ curve, listing }: Instrument, at: number): number {
+    return curve(pricedAt(listing, at));
+  }
+
+  function priceOf(value: number): string {
+    return onGrid(today.ticks, value).toString();
+  }
+
   function curvePrice(instrument: Instrument, at: number): string {
-    return onGrid(today.ticks, instrument.curve(pricedAt(instrument.listing, at))).toString();
+    return priceOf(valueAt(instrument, at));
   }
 
   function setPreviousClose(instrument: Instrument, price: string) {
@@ -91,7 +99,8 @@ export function createBoard(options: BoardOptions) {
       calendar,
       today: today.day,
       now: now(),
-      priceAt: (at) => curvePrice(instrument, at),
+      valueAt: (at) => valueAt(instrument, at),
+      priceOf,
       volumePerMinute: kind.orderValue / 2 / Number(instrument.listing.price),
     };
   }

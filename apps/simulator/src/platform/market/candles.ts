@@ -18,8 +18,10 @@ export interface History {
   calendar: Calendar;
   today: Day;
   now: number;
-  /** The price that the curve gives for a time before the tape. */
-  priceAt(at: number): string;
+  /** What the curve gives for a time before the tape. */
+  valueAt(at: number): number;
+  /** Puts a value on the price grid, which costs far more than finding the value. */
+  priceOf(value: number): string;
   /** Units traded in a usual minute. */
   volumePerMinute: number;
 }
@@ -58,14 +60,24 @@ function drawnBar(instrument: Instrument, history: History, slot: Slot): Bar | u
   // Today is sampled alike at every interval, so that its high and low agree with the statistics.
   const coarseMs = slot.day === history.today ? 0 : (until - slot.from) / SAMPLES_PER_PAST_CANDLE;
   const stepMs = Math.max(SAMPLE_MS, coarseMs);
-  const bar = flatBar(slot.from, history.priceAt(slot.from));
+  const first = history.valueAt(slot.from);
+  let [highest, lowest, last, volume] = [first, first, first, 0];
   for (let at = slot.from; at < until; at += stepMs) {
     const spanMs = Math.min(stepMs, until - at);
     const bustle = 0.2 + 2.4 * noise(instrument.noiseKey, Math.floor(at / SAMPLE_MS)) ** 2;
-    const volume = (history.volumePerMinute * bustle * spanMs) / MINUTE_MS;
-    extendBar(bar, flatBar(at, history.priceAt(at + spanMs), volume));
+    volume += (history.volumePerMinute * bustle * spanMs) / MINUTE_MS;
+    last = history.valueAt(at + spanMs);
+    highest = Math.max(highest, last);
+    lowest = Math.min(lowest, last);
   }
-  return bar;
+  const { priceOf } = history;
+  const prices = {
+    open: priceOf(first),
+    high: priceOf(highest),
+    low: priceOf(lowest),
+    close: priceOf(last),
+  };
+  return { at: slot.from, ...prices, volume };
 }
 
 /** The latest candles: the curve's history, then what the tape recorded. */
@@ -79,7 +91,7 @@ export function latestBars(
   const slots = latestSlots(history, interval, limit);
   let next = recorded.findIndex((bar) => bar.at >= (slots[0]?.from ?? 0));
   if (next < 0) next = recorded.length;
-  let close = recorded[next - 1]?.close ?? history.priceAt(tapeFrom);
+  let close = recorded[next - 1]?.close ?? history.priceOf(history.valueAt(tapeFrom));
 
   return slots.map((slot, index) => {
     const until = slots[index + 1]?.from ?? Infinity;
