@@ -1,5 +1,4 @@
 import { randomFillSync } from 'node:crypto';
-import { samplePhotos } from '@sft/cli/testing';
 import { PNG } from 'pngjs';
 import { button, expect, expectAccessible, shown, test } from '../harness';
 import {
@@ -27,7 +26,7 @@ test('an applicant who quits at the questionnaire resumes there, with earlier an
   await fillDetails(page);
   await expectAccessible(page);
   await button(page, 'Continue').click();
-  await addPhotosFromGallery(page, { ...samplePhotos(), idCard: hugePhoto() });
+  await addPhotosFromGallery(page, hugePhoto());
   await expectAccessible(page);
   await button(page, 'Continue').click();
   await choice('35 to 44').click();

@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
-import { codeSentTo, samplePhotos, type Standin } from '@sft/cli/testing';
-import { button, expect } from '.';
+import { button, expect, loadServerKit, type Standin } from '.';
 
 export const NATIONAL_ID = '1-1017-00203-45-0';
 
@@ -10,7 +9,8 @@ export async function signInByCode(page: Page, standin: Standin, to: string) {
   await field(page, 'Mobile number or e-mail').fill(to);
   await button(page, 'Send me a code').click();
   await field(page, 'Six-digit code').waitFor();
-  await field(page, 'Six-digit code').fill(await codeSentTo(standin, to));
+  const { code } = await standin.sandbox.getInbox({ query: { to } });
+  await field(page, 'Six-digit code').fill(code!);
 }
 
 export async function fillDetails(page: Page) {
@@ -23,7 +23,8 @@ export async function fillDetails(page: Page) {
 }
 
 /** For a browser that has not been given the camera. */
-export async function addPhotosFromGallery(page: Page, photos = samplePhotos()) {
+export async function addPhotosFromGallery(page: Page, idCard?: Buffer) {
+  const photos = { ...(await loadServerKit()).samplePhotos(), ...(idCard && { idCard }) };
   await button(page, 'Take photo').first().click();
   for (const [kind, buffer] of Object.entries(photos)) {
     const card = page.getByTestId(`photo-${kind}`);

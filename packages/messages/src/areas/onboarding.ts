@@ -46,6 +46,7 @@ export const onboarding = {
     en: 'We cannot use the camera. Choose your photos from the gallery instead.',
     th: 'ไม่สามารถใช้กล้องได้ กรุณาเลือกรูปจากคลังภาพแทน',
   },
+  shotMissed: { en: 'That photo did not come out. Try again.', th: 'ถ่ายรูปไม่สำเร็จ กรุณาลองอีกครั้ง' },
   shutter: { en: 'Capture', th: 'ถ่าย' },
 
   bankTitle: { en: 'Link your bank', th: 'ผูกบัญชีธนาคาร' },

@@ -3,7 +3,7 @@ import { clsx } from 'clsx';
 import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Header, Screen, Text, useBackKey } from '@/components/ui';
+import { Banner, Button, Header, Screen, Text, useBackKey } from '@/components/ui';
 import type { Photo } from '@/device/interfaces';
 import { photos } from '@/device/photos';
 import { useT } from '@/i18n';
@@ -25,6 +25,7 @@ export function CameraScreen({ kind, onPhoto, onFailure, onClose }: CameraScreen
   const camera = useRef<CameraView>(null);
   const [ready, setReady] = useState(false);
   const [busy, setBusy] = useState(false);
+  const [missed, setMissed] = useState(false);
   useBackKey(true, onClose);
 
   function capture() {
@@ -32,7 +33,11 @@ export function CameraScreen({ kind, onPhoto, onFailure, onClose }: CameraScreen
     camera.current
       ?.takePictureAsync()
       .then(({ uri }) => photos.shrink(uri))
-      .then(onPhoto, onFailure);
+      .then(onPhoto, () => {
+        // A camera that has only just started may have no frame yet.
+        setBusy(false);
+        setMissed(true);
+      });
   }
 
   return (
@@ -42,6 +47,13 @@ export function CameraScreen({ kind, onPhoto, onFailure, onClose }: CameraScreen
       header={<Header leading="close" title={t(`onboarding.${kind}`)} onBack={onClose} />}
       footer={
         <>
+          {missed && (
+            <Banner
+              tone="caution"
+              message={t('onboarding.shotMissed')}
+              action={{ label: t('onboarding.fromGallery'), onPress: onFailure }}
+            />
+          )}
           <Text tone="ink-soft" className="py-2 text-center">
             {t(`onboarding.${kind}Hint`)}
           </Text>
