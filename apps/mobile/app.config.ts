@@ -3,7 +3,9 @@ import english from './locales/en.json';
 import { version } from './package.json';
 
 // The operator's settings for a phone build; docs/phone.md describes them.
-const { APP_API_URL: apiUrl, APP_ID: appId, APP_BUILD_NUMBER: buildNumber = '1' } = process.env;
+const apiUrl = process.env.APP_API_URL;
+const appId = process.env.APP_ID;
+const buildNumber = process.env.APP_BUILD_NUMBER ?? '1';
 const isRelease = process.env.APP_VARIANT === 'release';
 
 if (isRelease && !apiUrl?.startsWith('https://')) {

@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
 import type * as ServerKit from '@sft/cli/testing';
+import type * as Simulator from '@sft/simulator';
 import { tsImport } from 'tsx/esm/api';
 
 export { expect };
@@ -13,11 +14,18 @@ let serverKit: Promise<typeof ServerKit> | undefined;
 /** The server is loaded as the command loads it; Playwright's own loader cannot read its source. */
 export const loadServerKit = () => (serverKit ??= tsImport('@sft/cli/testing', import.meta.url));
 
+async function loadFullCatalog() {
+  const simulator: typeof Simulator = await tsImport('@sft/simulator', import.meta.url);
+  return simulator.sandboxCatalog();
+}
+
 /** Each test has a stand-in of its own, which serves the built app and console. */
-export const test = base.extend<{ standin: Standin }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-  standin: async ({}, provide) => {
-    const standin = await (await loadServerKit()).startStandin({ pages: true });
+export const test = base.extend<{ standin: Standin; catalog: 'small' | 'full' }>({
+  catalog: ['small', { option: true }],
+  standin: async ({ catalog }, provide) => {
+    const { startStandin } = await loadServerKit();
+    const listings = catalog === 'full' && { catalog: await loadFullCatalog() };
+    const standin = await startStandin({ pages: true, ...listings });
     await provide(standin);
     await standin.close();
   },

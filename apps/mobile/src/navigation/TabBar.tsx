@@ -15,46 +15,56 @@ const tabs = [
   { name: 'Orders', icon: ReceiptIcon, label: 'navigation.orders' },
 ] as const;
 
+const HALF_PILL = 31;
+
 const styles = StyleSheet.create({ lift: { boxShadow: '0 4px 20px rgba(0, 0, 0, 0.1)' } });
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const t = useT();
+  const bottom = Math.max(insets.bottom, 12);
   return (
-    <View
-      role="tablist"
-      aria-label={t('navigation.sections')}
-      className="absolute left-5 right-5 flex-row rounded-pill border border-rule bg-raised px-2"
-      style={[styles.lift, { bottom: Math.max(insets.bottom, 12) }]}
-    >
-      {tabs.map(({ name, icon, label }) => {
-        const selected = state.routes[state.index]?.name === name;
-        return (
-          <Tap
-            key={name}
-            role="tab"
-            aria-selected={selected}
-            className="flex-1 items-center pb-2 pt-2.5"
-            onPress={() => {
-              haptics.tap();
-              navigation.navigate(name);
-            }}
-          >
-            <Icon
-              icon={icon}
-              tone={selected ? 'brand' : 'ink-quiet'}
-              weight={selected ? 'fill' : 'regular'}
-            />
-            <Text
-              variant="tag"
-              tone={selected ? 'ink' : 'ink-quiet'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+    <>
+      {/* Hides the sliver of list that would show beneath the pill. */}
+      <View
+        className="absolute bottom-0 left-0 right-0 bg-page"
+        style={{ height: bottom + HALF_PILL }}
+      />
+      <View
+        role="tablist"
+        aria-label={t('navigation.sections')}
+        className="absolute left-5 right-5 flex-row rounded-pill border border-rule bg-raised px-2"
+        style={[styles.lift, { bottom }]}
+      >
+        {tabs.map(({ name, icon, label }) => {
+          const selected = state.routes[state.index]?.name === name;
+          return (
+            <Tap
+              key={name}
+              role="tab"
+              aria-selected={selected}
+              className="flex-1 items-center pb-2 pt-2.5"
+              onPress={() => {
+                haptics.tap();
+                navigation.navigate(name);
+              }}
             >
-              {t(label)}
-            </Text>
-          </Tap>
-        );
-      })}
-    </View>
+              <Icon
+                icon={icon}
+                tone={selected ? 'brand' : 'ink-quiet'}
+                weight={selected ? 'fill' : 'regular'}
+              />
+              <Text
+                variant="tag"
+                tone={selected ? 'ink' : 'ink-quiet'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
+              >
+                {t(label)}
+              </Text>
+            </Tap>
+          );
+        })}
+      </View>
+    </>
   );
 }

@@ -5,7 +5,7 @@ export const signIn = {
   title: { en: 'Welcome', th: 'ยินดีต้อนรับ' },
   subtitle: {
     en: 'Stocks, funds, bonds and digital assets, in one account.',
-    th: 'หุ้น กองทุน ตราสารหนี้ และสินทรัพย์ดิจิทัล ครบในบัญชีเดียว',
+    th: 'ลงทุนหุ้น กองทุน ตราสารหนี้ และสินทรัพย์ดิจิทัล ทั้งในและต่างประเทศ ครบในบัญชีเดียว',
   },
   login: { en: 'Mobile number or e-mail', th: 'เบอร์มือถือหรืออีเมล' },
   loginHint: {
@@ -18,7 +18,7 @@ export const signIn = {
   signIn: { en: 'Sign in', th: 'เข้าสู่ระบบ' },
   usePassword: { en: 'Use a password', th: 'เข้าสู่ระบบด้วยรหัสผ่าน' },
   useCode: { en: 'Use a one-time code', th: 'เข้าสู่ระบบด้วยรหัส OTP' },
-  codeTitle: { en: 'Enter the code', th: 'กรอกรหัส OTP' },
+  codeTitle: { en: 'Check your messages', th: 'ยืนยันตัวตน' },
   demoTitle: { en: 'Try a demo account', th: 'ลองใช้บัญชีทดลอง' },
   demo_funded: { en: 'Demo investor', th: 'ผู้ลงทุนทดลอง' },
   demo_funded_hint: { en: 'Has cash and holdings, ready to trade', th: 'มีเงินสดและพอร์ต พร้อมซื้อขาย' },

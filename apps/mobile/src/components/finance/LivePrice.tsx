@@ -21,7 +21,7 @@ export function LivePrice({ instrument }: { instrument: Priced }) {
   return (
     <View className="items-end">
       <Figure tone={quote.stale ? 'ink-quiet' : 'ink'}>
-        {formatUnitPrice(quote.price, instrument.currency)}
+        {formatUnitPrice(quote.price, instrument.currency, instrument.assetClass)}
       </Figure>
       <View className="flex-row items-center gap-1.5">
         {quote.stale && (

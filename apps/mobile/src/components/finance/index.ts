@@ -6,3 +6,4 @@ export { InstrumentRow } from './InstrumentRow';
 export { LivePrice } from './LivePrice';
 export { RiskBadge } from './RiskBadge';
 export { SandboxCode, SandboxPin, SimulatedBadge } from './Sandbox';
+export { useMoneyText } from './use-money-text';

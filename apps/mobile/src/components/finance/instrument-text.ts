@@ -1,4 +1,12 @@
-import { CURRENCY_SIGNS, formatPrice, type Currency, type Numeric } from '@sft/domain';
+import {
+  CURRENCY_SIGNS,
+  formatNumber,
+  formatPrice,
+  isFundClass,
+  type AssetClass,
+  type Currency,
+  type Numeric,
+} from '@sft/domain';
 import type { Language } from '@sft/messages';
 
 export function instrumentName(
@@ -8,6 +16,14 @@ export function instrumentName(
   return (language === 'th' && nameTh) || name;
 }
 
-/** "฿20.50", "$182.3456" */
-export const formatUnitPrice = (price: Numeric, currency: Currency): string =>
-  `${CURRENCY_SIGNS[currency]}${formatPrice(price)}`;
+const NAV_DECIMALS = 4;
+
+/** "฿20.50". Given a fund's class it writes a NAV, which always has four places: "฿24.3170". */
+export function formatUnitPrice(
+  price: Numeric,
+  currency: Currency,
+  assetClass?: AssetClass,
+): string {
+  const isNav = assetClass !== undefined && isFundClass(assetClass);
+  return `${CURRENCY_SIGNS[currency]}${isNav ? formatNumber(price, NAV_DECIMALS) : formatPrice(price)}`;
+}

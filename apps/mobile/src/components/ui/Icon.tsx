@@ -1,9 +1,12 @@
 import type { ColorName } from '@sft/tokens';
-import type { Icon as IconGlyph, IconWeight } from 'phosphor-react-native';
+import type { HouseIcon } from 'phosphor-react-native/src/icons/House';
+import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 import { usePalette } from '@/theme';
 
-export type { IconGlyph };
+/** Any Phosphor icon. */
+export type IconGlyph = typeof HouseIcon;
+export type IconWeight = ComponentProps<IconGlyph>['weight'];
 
 interface IconProps {
   icon: IconGlyph;

@@ -1,9 +1,8 @@
 import type { ColorName } from '@sft/tokens';
 import { clsx } from 'clsx';
-import type { IconWeight } from 'phosphor-react-native';
 import { View, type PressableProps } from 'react-native';
 import { haptics } from '@/device/haptics';
-import { Icon, type IconGlyph } from './Icon';
+import { Icon, type IconGlyph, type IconWeight } from './Icon';
 import { Tap } from './Tap';
 
 const fills = { well: 'bg-well', dark: 'bg-action', plain: '' };

@@ -2,13 +2,12 @@ import type { CashAccount, Holding } from '@sft/contract';
 import { CLASS_RULES, dec, faceValueOf, formatQuantity, isFundClass, sumOf } from '@sft/domain';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { Change } from '@/components/finance';
+import { Change, useMoneyText } from '@/components/finance';
 import { Avatar, Figure, ListRow, Text } from '@/components/ui';
 import { useT, type Translate } from '@/i18n';
 import { usePreferences } from '@/stores/preferences';
 import { useMovement } from './live-value';
 import { colorOfSlice, nameOfSlice, type Slice } from './slices';
-import { useMoneyText } from './use-money-text';
 
 interface GroupHeadingProps {
   slice: Slice;

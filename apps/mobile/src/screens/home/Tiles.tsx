@@ -6,12 +6,11 @@ import { TrendUpIcon } from 'phosphor-react-native/src/icons/TrendUp';
 import { WalletIcon } from 'phosphor-react-native/src/icons/Wallet';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { View } from 'react-native';
-import { Change } from '@/components/finance';
+import { Change, useMoneyText } from '@/components/finance';
 import { Figure, Icon, Tap, Text } from '@/components/ui';
 import { useT } from '@/i18n';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useMovement } from './live-value';
-import { useMoneyText } from './use-money-text';
 
 const TILE = 'flex-1 justify-between gap-4 rounded-sheet p-4';
 

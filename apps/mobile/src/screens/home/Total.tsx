@@ -2,12 +2,11 @@ import type { Portfolio } from '@sft/contract';
 import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { View } from 'react-native';
-import { Change, SimulatedBadge } from '@/components/finance';
+import { Change, SimulatedBadge, useMoneyText } from '@/components/finance';
 import { Figure, IconButton, Text } from '@/components/ui';
 import { useT } from '@/i18n';
 import { setPreferences, usePreferences } from '@/stores/preferences';
 import { useMovement } from './live-value';
-import { useMoneyText } from './use-money-text';
 
 function LiveTotal({ portfolio }: { portfolio: Portfolio }) {
   const t = useT();

@@ -1,1 +1,0 @@
-export { useOnScreen } from '@/shell/use-on-screen';
