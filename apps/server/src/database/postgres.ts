@@ -1,7 +1,7 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import type { Database, Session } from './database';
+import type { Database, Session, Tx } from './database';
 import { migrationsFolder } from './migrations';
 import { CHANNEL, keepListening } from './postgres-listener';
 
@@ -23,6 +23,12 @@ function sessionOn(client: pg.Pool | pg.PoolClient): Session {
     query: async <Row>(text: string, values?: unknown[]) =>
       (await client.query({ name: nameOf(text), text, values })).rows as Row[],
   };
+}
+
+/** Statements that are issued together leave in one write, and cost one round trip. */
+function sendTogether({ connection: { stream } }: pg.PoolClient) {
+  stream.cork();
+  process.nextTick(() => stream.uncork());
 }
 
 async function migrateAlone(url: string) {
@@ -57,7 +63,7 @@ export async function openPostgres(
     // A frozen node must not keep the locks that the other nodes need.
     ...(patient ? {} : { idle_in_transaction_session_timeout: 5_000, query_timeout: 30_000 }),
   };
-  const pool = new pg.Pool({ ...connection, max: poolSize });
+  const pool = new pg.Pool({ ...connection, max: poolSize, pipeline: true });
   const sessions = new WeakMap<pg.PoolClient, Session>();
   // A lost connection fails its next query, which is where it is reported.
   pool.on('error', () => {});
@@ -72,16 +78,26 @@ export async function openPostgres(
     engine: 'postgres',
     async transaction(work) {
       const client = await pool.connect();
+      const { orm, query } = sessions.get(client)!;
       const committed: (() => void)[] = [];
       let notices = '';
+      let isOpen = true;
+      const tx: Tx = {
+        orm,
+        async query(text, params) {
+          // Work that was begun side by side can outlive a failure, and the connection's loan.
+          if (!isOpen) throw new Error('The transaction has ended');
+          sendTogether(client);
+          return query(text, params);
+        },
+        afterCommit: (action) => committed.push(action),
+        broadcast: (message) => (notices += `notify ${CHANNEL}, ${pg.escapeLiteral(message)};`),
+      };
+
       let result;
       try {
         await client.query('begin');
-        result = await work({
-          ...sessions.get(client)!,
-          afterCommit: (action) => committed.push(action),
-          broadcast: (message) => (notices += `notify ${CHANNEL}, ${pg.escapeLiteral(message)};`),
-        });
+        result = await work(tx).finally(() => (isOpen = false));
         const { command } = [await client.query(`${notices}commit`)].flat().at(-1)!;
         // PostgreSQL answers COMMIT with ROLLBACK when `work` swallowed a failed statement.
         if (command !== 'COMMIT') throw new Error('The transaction was rolled back');

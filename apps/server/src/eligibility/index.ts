@@ -82,9 +82,11 @@ export function createEligibility(deps: EligibilityDeps): Eligibility {
 
   const standings: Eligibility['standings'] = async (session, userIds) => {
     const ids = [...new Set(userIds)];
-    const accounts = await auth.accounts(session, ids);
-    const acks = await disclosures.acked(session, ids);
-    const debts = await session.query<{ userId: string }>(DEBTORS, [ids]);
+    const [accounts, acks, debts] = await Promise.all([
+      auth.accounts(session, ids),
+      disclosures.acked(session, ids),
+      session.query<{ userId: string }>(DEBTORS, [ids]),
+    ]);
     const debtors = new Set(debts.map((debt) => debt.userId));
     return (userId) => {
       const [account, acked] = [accounts.get(userId), acks.get(userId)];

@@ -63,6 +63,14 @@ export function createApi(fastify: FastifyInstance, authenticators: Authenticato
     if (!request.principal) throw new ApiError(401, 'unauthenticated');
   };
 
+  // A handler whose client has hung up still runs, and must end before the database closes.
+  const running = new Set<Promise<unknown>>();
+  fastify.addHook('onClose', async () => void (await Promise.allSettled(running)));
+  function track<Result>(work: Promise<Result>) {
+    running.add(work);
+    return work.finally(() => running.delete(work));
+  }
+
   return {
     fastify,
     serve(route, handler) {
@@ -81,18 +89,20 @@ export function createApi(fastify: FastifyInstance, authenticators: Authenticato
           response: { 200: response, default: errorSchema },
         },
         onRequest: access === 'public' ? [] : [admit(access)],
-        handler: async (request, reply) =>
+        handler(request, reply) {
           // Fastify has validated each part against this route's own schemas.
-          handler({
-            ...request.principal,
+          const call = {
             params: request.params,
             query: request.query,
             body: request.body,
             key: request.headers['idempotency-key'],
-            language: languageOf(request),
             request,
             reply,
-          } as Call<typeof route>),
+            ...request.principal,
+            language: languageOf(request),
+          } as Call<typeof route>;
+          return track(Promise.resolve(handler(call)));
+        },
       });
     },
   };

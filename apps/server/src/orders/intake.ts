@@ -30,12 +30,14 @@ export function createIntake(deps: OrdersDeps, isUnreachable: (assetClass: Asset
   let inIntake = 0;
 
   async function takeBatch(batch: Submission[], books: Books, tx: Tx) {
-    const verdicts = await keys.check(tx, batch);
-    const standingOf = await eligibility.standings(
-      tx,
-      batch.map(({ userId }) => userId),
-    );
-    await books.load(batch.map((submission) => heldAccountOf(outlineOf(submission))));
+    const [verdicts, standingOf] = await Promise.all([
+      keys.check(tx, batch),
+      eligibility.standings(
+        tx,
+        batch.map(({ userId }) => userId),
+      ),
+      books.load(batch.map((submission) => heldAccountOf(outlineOf(submission)))),
+    ]);
     const madeIds = verdicts.flatMap((verdict) =>
       verdict && 'madeId' in verdict ? verdict.madeId : [],
     );
@@ -67,8 +69,7 @@ export function createIntake(deps: OrdersDeps, isUnreachable: (assetClass: Asset
       if (verdict instanceof ApiError) return verdict;
       return earlier.find(({ id }) => id === verdict.madeId) ?? new ApiError(404, 'not_found');
     });
-    await keys.record(tx, [...made.values()]);
-    await changes.save();
+    await Promise.all([keys.record(tx, [...made.values()]), changes.save(), books.save()]);
     return outcomes;
   }
 
