@@ -21,7 +21,8 @@ export interface Source {
 
 function layoutOf(header: string[]): Layout | undefined {
   // FundConnext's header is the date, the number of rows and the version.
-  if (/^\d{8}\|[\d,]+\|v\d/i.test(header.filter(Boolean).join('|'))) return fundProfile;
+  const [date = '', count = '', version = ''] = header.filter(Boolean);
+  if (/^\d{8}$/.test(date) && /^[\d,]+$/.test(count) && /^v\d/i.test(version)) return fundProfile;
   const names = header.map(keyword);
   return NAMED_LAYOUTS.find(({ marks }) => marks.every((mark) => names.includes(keyword(mark))));
 }

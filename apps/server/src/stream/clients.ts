@@ -2,10 +2,11 @@ import type { StreamEvent } from '@sft/contract';
 import type { WebSocket } from 'ws';
 import type { InvestorPrincipal } from '../http';
 import { encode } from './channels';
-import { sendEvents } from './outlet';
+import type { Outlet } from './outlet';
 
 export interface Client {
   socket: WebSocket;
+  send: Outlet;
   principal: InvestorPrincipal;
   token: string;
 }
@@ -43,14 +44,14 @@ export function createClients() {
         frame.push(encode(event));
       }
       for (const [userId, frame] of frames) {
-        for (const { socket } of of(userId)) sendEvents(socket, frame);
+        for (const { send } of of(userId)) send(frame);
       }
     },
 
     tellAll(event: StreamEvent): void {
       const frame = [encode(event)];
       for (const clients of byUser.values()) {
-        for (const { socket } of clients) sendEvents(socket, frame);
+        for (const { send } of clients) send(frame);
       }
     },
   };

@@ -11,7 +11,7 @@ import type { InvestorPrincipal } from '../http';
 import { encode } from './channels';
 import type { Client, Clients } from './clients';
 import type { MarketData, Subscription } from './market-data';
-import { sendEvents } from './outlet';
+import type { Outlet } from './outlet';
 
 export const MAX_MESSAGES_PER_BEAT = 300;
 export const MAX_CONNECTIONS_PER_USER = 10;
@@ -37,7 +37,7 @@ function readRequest(text: string) {
 }
 
 /** One socket's conversation, from its first message to its close. */
-export function openConnection(socket: WebSocket, deps: ConnectionDeps) {
+export function openConnection(socket: WebSocket, send: Outlet, deps: ConnectionDeps) {
   const { clients, marketData, authenticate, greeting } = deps;
   let signedIn: { client: Client; subscription: Subscription } | undefined;
   let handled = Promise.resolve();
@@ -52,10 +52,10 @@ export function openConnection(socket: WebSocket, deps: ConnectionDeps) {
       return socket.close(STREAM_CLOSE.overLimit, 'connections');
     }
     clearTimeout(signInTimer);
-    const client = { socket, principal, token };
+    const client = { socket, send, principal, token };
     clients.add(client);
-    signedIn = { client, subscription: marketData.subscribe(socket) };
-    sendEvents(socket, greeting().map(encode));
+    signedIn = { client, subscription: marketData.subscribe(send) };
+    send(greeting().map(encode));
   }
 
   async function signIn(token: string) {

@@ -8,6 +8,7 @@ import { type AccountEventDeps, relayAccountEvents } from './account-events';
 import { createClients } from './clients';
 import { type Connection, openConnection, TRY_AGAIN_LATER } from './connection';
 import { createMarketData } from './market-data';
+import { outletOf } from './outlet';
 
 const DEFAULT_MAX_CONNECTIONS = 20_000;
 /** The business clock has been moved when it differs from real time's progress by this much. */
@@ -57,11 +58,11 @@ export function createStream(deps: StreamDeps): Feature {
 
     routes({ fastify }) {
       const connectionDeps = { clients, marketData, greeting, authenticate: auth.authenticate };
-      fastify.get('/stream', { websocket: true, schema: { hide: true } }, (socket) => {
+      fastify.get('/stream', { websocket: true, schema: { hide: true } }, (socket, request) => {
         if (connections.size >= maxConnections) {
           return socket.close(STREAM_CLOSE.overLimit, 'connections');
         }
-        const connection = openConnection(socket, connectionDeps);
+        const connection = openConnection(socket, outletOf(socket, request.socket), connectionDeps);
         connections.add(connection);
         socket.on('close', () => connections.delete(connection));
       });

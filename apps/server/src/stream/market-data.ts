@@ -1,16 +1,16 @@
-import type { WebSocket } from 'ws';
 import type { Catalog } from '../catalog';
 import type { Quotes } from '../quotes';
 import { type Channel, type Channels, createChannels } from './channels';
-import { sendEvents } from './outlet';
+import type { Outlet } from './outlet';
 
-const FLUSH_EVERY_MS = 100;
+/** As seldom as keeps a price under 150 ms old on arrival: the cost is per frame, not per quote. */
+const FLUSH_EVERY_MS = 120;
 /** Clients take turns, so that no flush keeps the event loop from an order for long. */
-const TURNS = 10;
+const TURNS = 12;
 const TURN_MS = FLUSH_EVERY_MS / TURNS;
 
 interface Subscriber {
-  socket: WebSocket;
+  send: Outlet;
   quotes: Channel[];
   books: Channel[];
   flushedAt: number;
@@ -24,7 +24,7 @@ export interface Subscription {
 
 export type MarketData = ReturnType<typeof createMarketData>;
 
-/** Conflated quotes and books: each client gets the latest of whatever changed, ten times a second. */
+/** Conflated quotes and books: each client gets the latest of whatever changed, once per flush. */
 export function createMarketData({ quotes, catalog }: { quotes: Quotes; catalog: Catalog }) {
   const counter = { step: 0 };
   const quoteChannels = createChannels(
@@ -67,7 +67,7 @@ export function createMarketData({ quotes, catalog }: { quotes: Quotes; catalog:
     collect(subscriber.quotes, subscriber.flushedAt, events);
     collect(subscriber.books, subscriber.flushedAt, events);
     subscriber.flushedAt = counter.step;
-    sendEvents(subscriber.socket, events);
+    subscriber.send(events);
   }
 
   /** Joins before it leaves, so that a channel in both lists stays open. */
@@ -81,8 +81,8 @@ export function createMarketData({ quotes, catalog }: { quotes: Quotes; catalog:
   }
 
   return {
-    subscribe(socket: WebSocket): Subscription {
-      const subscriber: Subscriber = { socket, quotes: [], books: [], flushedAt: counter.step };
+    subscribe(send: Outlet): Subscription {
+      const subscriber: Subscriber = { send, quotes: [], books: [], flushedAt: counter.step };
       const turn = turns[joined++ % TURNS];
       turn?.add(subscriber);
 
@@ -91,7 +91,7 @@ export function createMarketData({ quotes, catalog }: { quotes: Quotes; catalog:
         const events: Buffer[] = [];
         subscriber.quotes = replace(quoteChannels, subscriber.quotes, quoteIds, events);
         subscriber.books = replace(bookChannels, subscriber.books, bookIds, events);
-        sendEvents(socket, events);
+        send(events);
       }
 
       return {
