@@ -20,9 +20,11 @@ export async function servePages(app: FastifyInstance, prefix: string, root: str
         },
       });
       await scope.register(fastifyStatic, { root });
+      // Named outright, or the investor app's wildcard would answer the console's bare address.
+      scope.get('/', { schema: { hide: true } }, (_request, reply) => reply.sendFile('index.html'));
       scope.setNotFoundHandler((request, reply) => {
         const isPage = request.method === 'GET' && request.headers.accept?.includes('text/html');
-        if (!isPage && request.url !== prefix) throw new ApiError(404, 'not_found');
+        if (!isPage) throw new ApiError(404, 'not_found');
         return reply.sendFile('index.html');
       });
     },
