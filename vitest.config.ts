@@ -13,6 +13,5 @@ export default defineConfig({
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 30_000 } },
-    experimental: { fsModuleCache: true },
   },
 });

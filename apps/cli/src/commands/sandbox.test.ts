@@ -57,8 +57,12 @@ test(
       expect([await statusOf(bought), await statusOf(resting)]).toEqual(['filled', 'open']);
     }
 
-    // The simulated traders reach the order that rested through both restarts.
-    await sandbox.sandbox.sendQuote({ body: { symbol: 'PTT', price: quote.floor } });
+    // Only a platform that has kept the order can move it to a price at which it fills.
+    const { confirmation } = investor;
+    await api.amendOrder({
+      params: { id: resting.id },
+      body: { limitPrice: quote.ceiling, confirmation },
+    });
     await expect.poll(() => statusOf(resting), { timeout: 90_000 }).toBe('filled');
     expect(await sandbox.sandbox.getAudit()).toEqual({ violations: [] });
   },
