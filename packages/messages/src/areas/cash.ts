@@ -10,6 +10,8 @@ export const cash = {
   heldForTransfers: { en: 'Held for the bank', th: 'รอธนาคารดำเนินการ' },
   withdrawable: { en: 'Can be withdrawn', th: 'ถอนได้' },
   settlesOn: { en: 'Settles {{date}}', th: 'ชำระราคา {{date}}' },
+  proceedsOn: { en: 'Proceeds settling {{date}}', th: 'ค่าขายรอรับ {{date}}' },
+  paid: { en: 'paid {{amount}}', th: 'จ่าย {{amount}}' },
   settledOn: { en: 'Settled {{date}}', th: 'ชำระราคาแล้ว {{date}}' },
   owedTitle: { en: 'You owe {{amount}}', th: 'มียอดค้างชำระ {{amount}}' },
   owedMessage: {
@@ -48,8 +50,8 @@ export const cash = {
     en: 'The money is held until the bank confirms. If the bank refuses, it returns to your cash.',
     th: 'ระบบจะกันเงินไว้จนกว่าธนาคารยืนยัน หากธนาคารปฏิเสธ เงินจะกลับเข้าบัญชีเงินสดของคุณ',
   },
-  sell_THB: { en: 'Baht to dollars', th: 'บาท เป็น ดอลลาร์' },
-  sell_USD: { en: 'Dollars to baht', th: 'ดอลลาร์ เป็น บาท' },
+  sell_THB: { en: 'Baht to dollars', th: 'บาทเป็นดอลลาร์' },
+  sell_USD: { en: 'Dollars to baht', th: 'ดอลลาร์เป็นบาท' },
   indicative: {
     en: '≈ {{amount}} at {{rate}}, indicative',
     th: '≈ {{amount}} ที่อัตรา {{rate}} (โดยประมาณ)',

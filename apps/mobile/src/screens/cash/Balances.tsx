@@ -44,7 +44,7 @@ function Breakdown({ balance }: { balance: CashBalance }) {
         <DetailRow
           key={date}
           figure
-          label={t('cash.settlesOn', { date: formatDate(date, language) })}
+          label={t('cash.proceedsOn', { date: formatDate(date, language) })}
           value={formatMoney(amount, currency)}
         />
       ))}

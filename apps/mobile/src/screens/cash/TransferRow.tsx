@@ -14,7 +14,7 @@ export function TransferRow({ transfer, previousAt }: { transfer: Transfer; prev
   const change = conversion
     ? formatMoney(conversion.proceeds, conversion.currency, { signed: true })
     : formatMoney(direction === 'deposit' ? amount : dec(amount).neg(), currency, { signed: true });
-  const paid = conversion ? ` · ${formatMoney(dec(amount).neg(), currency)}` : '';
+  const paid = conversion ? ` · ${t('cash.paid', { amount: formatMoney(amount, currency) })}` : '';
   return (
     <View>
       <DayHeading at={createdAt} previousAt={previousAt} />
