@@ -64,8 +64,13 @@ export function PlansScreen() {
       <Loaded query={live} skeleton={<Skeleton className="h-36 rounded-panel" />}>
         {() => (hasPlans(live) ? <PlanList title={t('plans.yours')} query={live} /> : <NoPlans />)}
       </Loaded>
-      <Models />
-      <Themes />
+      {/* When the server cannot be reached, one retry is enough. */}
+      {(live.data || !live.error) && (
+        <>
+          <Models />
+          <Themes />
+        </>
+      )}
       {hasPlans(closed) && <PlanList title={t('plans.closedPlans')} query={closed} />}
     </Screen>
   );
