@@ -1,3 +1,4 @@
+import { ApiFailure } from '@sft/client';
 import type { ConversionQuote } from '@sft/contract';
 import { dec, formatMoney, formatPrice, truncate } from '@sft/domain';
 import { useEffect, useState } from 'react';
@@ -37,7 +38,8 @@ function QuoteReview({ quote, onBack, onRenew }: QuoteReviewProps) {
       createConversion({ key, body: { quoteId: quote.id, confirmation } }),
     onDone: ({ id }) => navigation.replace('TransferStatus', { transferId: id }),
   });
-  const expired = seconds <= 0 || request.error?.code === 'quote_expired';
+  const { error } = request;
+  const expired = seconds <= 0 || (error instanceof ApiFailure && error.code === 'quote_expired');
   const paid = formatMoney(quote.amount, quote.currency);
   return (
     <ReviewStep
