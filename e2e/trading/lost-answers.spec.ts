@@ -73,6 +73,9 @@ test('after a reload, the app tells of the order that went through', async ({ pa
   await expectState(page, 'Open');
   await expectOneOrder(investor);
   expect(await page.evaluate(() => Object.keys(localStorage).join())).not.toContain('request-key');
+
+  await button(page, 'Back').click();
+  await expect(page.getByTestId('portfolio-total')).toBeVisible();
 });
 
 test('after a reload, an order that never arrived is reported and can be placed afresh', async ({

@@ -24,7 +24,7 @@ export type Outcome<Result> =
   /** Not sent: the user must first see what became of an earlier request. */
   | { is: 'held_back' };
 
-export interface LateOutcome extends RequestKey {
+interface LateOutcome extends RequestKey {
   made: Made | null;
 }
 

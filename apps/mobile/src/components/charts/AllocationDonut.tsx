@@ -4,7 +4,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { usePalette } from '@/theme';
 import { arcPath, layOutDonut } from './donut-geometry';
 
-export interface DonutSlice {
+interface DonutSlice {
   key: string;
   value: number;
   color: string;

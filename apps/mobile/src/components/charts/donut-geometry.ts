@@ -4,7 +4,7 @@ const GAP_DEGREES = 1.5;
 /** A holding of a few baht among millions still gets a visible sliver. */
 const THINNEST_DEGREES = 2;
 
-export interface Arc<Slice> {
+interface Arc<Slice> {
   slice: Slice;
   startDegrees: number;
   endDegrees: number;

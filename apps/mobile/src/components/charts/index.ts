@@ -1,5 +1,4 @@
-export { AllocationDonut, type DonutSlice } from './AllocationDonut';
+export { AllocationDonut } from './AllocationDonut';
 export { PerformanceChart } from './PerformanceChart';
-export type { PerformancePoint } from './performance-geometry';
 export { LEVEL_DASHES, PRICE_CHART_HEIGHT, PriceChart, type PriceLevel } from './PriceChart';
 export type { ChartView } from './price-geometry';

@@ -3,7 +3,7 @@ export interface Point {
   y: number;
 }
 
-export interface Extent {
+interface Extent {
   min: number;
   max: number;
 }

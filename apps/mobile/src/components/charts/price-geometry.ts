@@ -1,7 +1,7 @@
 import { areaPath, boxPath, extentOf, linePath, verticalScale, type Point } from './plot';
 
 /** Floats, because they only ever become pixels. Figures shown as text come from the decimals. */
-export interface Bar {
+interface Bar {
   open: number;
   high: number;
   low: number;
@@ -11,7 +11,7 @@ export interface Bar {
 
 export type ChartView = 'line' | 'candles';
 
-export interface PriceGeometry {
+interface PriceGeometry {
   closes: Point[];
   line: string;
   area: string;

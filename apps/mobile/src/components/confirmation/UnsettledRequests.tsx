@@ -28,6 +28,8 @@ export function UnsettledRequests() {
 
   function view(id: string) {
     dismiss();
+    // The form that sent it may still be open, and going back to it would invite a repeat.
+    navigation.navigate('Main', undefined, { pop: true });
     if (kind === 'order') navigation.navigate('OrderStatus', { orderId: id });
     else if (kind === 'plan') navigation.navigate('PlanDetail', { planId: id });
     else navigation.navigate('Cash');

@@ -21,7 +21,7 @@ export interface ConfirmedRequest {
   start: () => void;
   busy: boolean;
   /** Why the request failed, other than for its PIN. */
-  error: Error | null;
+  error: ApiFailure | null;
   clearError: () => void;
   /** For `ConfirmationSheet`. */
   sheet: {
@@ -55,7 +55,7 @@ function useConfirmationFlow<Result>(options: FlowOptions<Result>): ConfirmedReq
   const [step, setStep] = useState<ConfirmationStep>({ is: 'pin' });
   const [busy, setBusy] = useState(false);
   const [hasDeviceKey, setHasDeviceKey] = useState(false);
-  const [error, setError] = useState<Error | null>(null);
+  const [error, setError] = useState<ApiFailure | null>(null);
   // State lags a frame behind, and a double tap fits inside one.
   const working = useRef(false);
   const mounted = useRef(true);
@@ -119,7 +119,11 @@ function useConfirmationFlow<Result>(options: FlowOptions<Result>): ConfirmedReq
       }
     }
     setOpen(false);
-    setError(failure instanceof Error ? failure : new Error(String(failure)));
+    setError(
+      failure instanceof ApiFailure
+        ? failure
+        : new ApiFailure(0, { code: 'internal', message: String(failure) }),
+    );
   }
 
   async function alone(work: () => Promise<void>) {

@@ -1,5 +1,5 @@
 export { AmountDisplay } from './AmountDisplay';
 export { Keypad } from './Keypad';
 export { PinPad } from './PinPad';
-export { groupTyped, type KeypadKey } from './typed-number';
+export { groupTyped } from './typed-number';
 export { useTypedNumber, type TypedNumber } from './use-typed-number';

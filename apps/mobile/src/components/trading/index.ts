@@ -1,9 +1,2 @@
-export {
-  countOf,
-  quantityText,
-  sizeText,
-  termsText,
-  type OrderSize,
-  type Traded,
-} from './order-text';
+export { countOf, quantityText, termsText } from './order-text';
 export { TradingSigns } from './TradingSigns';

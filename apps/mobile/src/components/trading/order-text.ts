@@ -11,7 +11,7 @@ import {
 import { formatUnitPrice } from '@/components/finance';
 import type { Translate } from '@/i18n';
 
-export type Traded = Pick<Order, 'symbol' | 'assetClass' | 'currency'>;
+type Traded = Pick<Order, 'symbol' | 'assetClass' | 'currency'>;
 
 /** A quantity as its market counts it: a bond by its face value. */
 export function countOf({ assetClass }: Traded, quantity: Numeric): Numeric {
@@ -28,14 +28,14 @@ export function quantityText(t: Translate, traded: Traded, quantity: Numeric): s
   return t(`orders.${unit}${ONE.eq(quantity) ? '' : 's'}`, { count });
 }
 
-export interface OrderSize {
+interface OrderSize {
   type: Order['type'];
   quantity?: Numeric | null;
   amount?: Numeric | null;
   limitPrice?: Numeric | null;
 }
 
-export function sizeText(t: Translate, traded: Traded, { quantity, amount }: OrderSize): string {
+function sizeText(t: Translate, traded: Traded, { quantity, amount }: OrderSize): string {
   return amount ? formatMoney(amount, traded.currency) : quantityText(t, traded, quantity ?? '0');
 }
 
@@ -43,6 +43,6 @@ export function sizeText(t: Translate, traded: Traded, { quantity, amount }: Ord
 export function termsText(t: Translate, traded: Traded, order: OrderSize): string {
   const size = sizeText(t, traded, order);
   if (order.type === 'amount') return size;
-  const price = formatUnitPrice(order.limitPrice ?? '0', traded.currency);
+  const price = formatUnitPrice(order.limitPrice ?? '0', traded.currency, traded.assetClass);
   return t(`orders.at_${order.type}`, { size, price });
 }

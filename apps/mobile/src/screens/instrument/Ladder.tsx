@@ -1,5 +1,5 @@
 import type { DepthLevel, Instrument } from '@sft/contract';
-import { formatPrice, formatQuantity, ZERO, type Side } from '@sft/domain';
+import { formatPrice, formatQuantity, isStockClass, ZERO, type Side } from '@sft/domain';
 import { clsx } from 'clsx';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
@@ -45,9 +45,11 @@ export function Ladder({ instrument }: { instrument: Instrument }) {
               <Text variant="fine" tone="ink-quiet">
                 {t(`instrument.${bookSide}`)}
               </Text>
-              <Text variant="fine" tone="ink-quiet">
-                {t('instrument.volume')}
-              </Text>
+              {!isStacked(instrument) && (
+                <Text variant="fine" tone="ink-quiet">
+                  {t('instrument.volume')}
+                </Text>
+              )}
             </View>
             {Array.from({ length: depth }, (_, index) => (
               <Rung
@@ -66,6 +68,9 @@ export function Ladder({ instrument }: { instrument: Instrument }) {
     </Section>
   );
 }
+
+/** A coin's or a bond's figures are too long to stand side by side. */
+const isStacked = ({ assetClass }: Instrument) => !isStockClass(assetClass);
 
 /** Prices meet in the middle, with the volumes outside them. */
 const rowClass = (bookSide: BookSide) =>
@@ -103,8 +108,9 @@ const Rung = memo(function Rung({ instrument, bookSide, index, depth, side }: Ru
     );
   }
   const { price, quantity, percent } = level;
+  const stacked = isStacked(instrument);
   const isBid = bookSide === 'bids';
-  const isLong = formatPrice(price).length > 8;
+
   return (
     <Tap
       aria-label={t(`instrument.rung_${bookSide}`, {
@@ -124,13 +130,17 @@ const Rung = memo(function Rung({ instrument, bookSide, index, depth, side }: Ru
         style={{ width: `${percent}%` }}
       />
       <Figure
-        size={isLong ? 'note' : 'row'}
+        size={stacked ? 'note' : 'row'}
         tone={stale ? 'ink-quiet' : isBid ? 'gain' : 'loss'}
-        className={clsx(isLong && 'w-full', isBid && 'text-right')}
+        className={clsx(stacked && 'w-full', isBid && 'text-right')}
       >
         {formatPrice(price)}
       </Figure>
-      <Figure size="note" tone={stale ? 'ink-quiet' : 'ink-soft'}>
+      <Figure
+        size="note"
+        className={clsx(stacked && '-mt-1')}
+        tone={stale ? 'ink-quiet' : 'ink-soft'}
+      >
         {formatQuantity(countOf(instrument, quantity))}
       </Figure>
     </Tap>

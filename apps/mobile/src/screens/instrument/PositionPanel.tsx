@@ -23,7 +23,7 @@ export function PositionPanel({ instrument }: { instrument: Instrument }) {
       <DetailRow
         figure
         label={t('instrument.averageCost')}
-        value={formatUnitPrice(avgCost, currency)}
+        value={formatUnitPrice(avgCost, currency, instrument.assetClass)}
       />
       <LiveValue instrument={instrument} holding={holding} />
     </Panel>

@@ -46,7 +46,7 @@ function LastPrice({ instrument }: { instrument: Instrument }) {
   return (
     <View className="min-h-16 flex-1">
       <Figure fit size="price" tone={quote?.stale === false ? 'ink' : 'ink-quiet'} testID="price">
-        {quote ? formatUnitPrice(quote.price, instrument.currency) : '–'}
+        {quote ? formatUnitPrice(quote.price, instrument.currency, instrument.assetClass) : '–'}
       </Figure>
       {quote && (
         <Change

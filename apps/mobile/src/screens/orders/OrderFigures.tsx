@@ -65,7 +65,7 @@ export function OrderDetails({ order }: { order: Order }) {
           <DetailRow
             figure
             label={t('orders.averagePrice')}
-            value={formatUnitPrice(avgPrice, currency)}
+            value={formatUnitPrice(avgPrice, currency, order.assetClass)}
           />
         </>
       )}

@@ -42,7 +42,7 @@ function HeaderPrice({ instrument }: { instrument: Instrument }) {
     stale,
   }));
   if (!quote) return null;
-  const price = formatUnitPrice(quote.price, instrument.currency);
+  const price = formatUnitPrice(quote.price, instrument.currency, instrument.assetClass);
   return (
     <View className="flex-row flex-wrap items-center gap-x-1.5">
       <Figure size="note" tone={quote.stale ? 'ink-quiet' : 'ink'}>

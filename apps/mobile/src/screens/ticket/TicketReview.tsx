@@ -1,4 +1,3 @@
-import { ApiFailure } from '@sft/client';
 import { checkConsent, formatWeekdayTime, orderWarnings } from '@sft/domain';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
@@ -46,7 +45,7 @@ export function TicketReview({ form, onBack }: { form: TicketForm; onBack: () =>
 
   // The server refused what these facts allowed, so they are out of date.
   useEffect(() => {
-    if (request.error instanceof ApiFailure) {
+    if (request.error) {
       void refreshSubjects('me', 'disclosures', 'portfolio', 'cash', 'instruments');
     }
   }, [request.error]);
