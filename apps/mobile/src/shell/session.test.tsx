@@ -103,3 +103,22 @@ test('signing out ends the session on the server and leaves nothing on the phone
   );
   await waitFor(() => expect(investor.api.getMe()).rejects.toMatchObject({ status: 401 }));
 });
+
+test('an expired token is renewed without the user noticing', async () => {
+  const password = 'a long enough password';
+  const investor = await standin.newInvestor({ password });
+  await launchApp();
+  await press('Use a password');
+  await typeInto('Mobile number or e-mail', investor.phone);
+  await typeInto('Password', password);
+  await press('Sign in');
+  await total();
+  const firstTokens = phone.secureStore.get('session');
+
+  await standin.sandbox.moveClock({ body: { now: '2027-01-06T10:41:00+07:00' } });
+  await press('Notifications');
+
+  expect(await screen.findByText('No notifications yet')).toBeOnTheScreen();
+  await waitFor(() => expect(phone.secureStore.get('session')).not.toBe(firstTokens));
+  expect(screen.queryByText(SESSION_ENDED)).toBeNull();
+});

@@ -7,7 +7,15 @@ import { WalletIcon } from 'phosphor-react-native/src/icons/Wallet';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { View } from 'react-native';
 import { Change, useMoneyText } from '@/components/finance';
-import { Figure, Icon, Tap, Text } from '@/components/ui';
+import {
+  Figure,
+  Icon,
+  statusTones,
+  Tap,
+  Text,
+  type IconGlyph,
+  type StatusTone,
+} from '@/components/ui';
 import { useT } from '@/i18n';
 import { useAppNavigation } from '@/navigation/hooks';
 import { useMovement } from './live-value';
@@ -39,41 +47,82 @@ function GainTile({ portfolio }: { portfolio: Portfolio }) {
   );
 }
 
+interface StripProps {
+  icon: IconGlyph;
+  tone: StatusTone;
+  label: string;
+  amount: string;
+  testID: string;
+  onPress: () => void;
+}
+
+function Strip({ icon, tone, label, amount, testID, onPress }: StripProps) {
+  const { fill, ink } = statusTones[tone];
+  return (
+    <Tap
+      className={`flex-row items-center gap-2 rounded-panel px-4 py-3 ${fill}`}
+      onPress={onPress}
+    >
+      <Icon icon={icon} tone={ink} size={18} weight="fill" />
+      <Text variant="label" className="flex-1">
+        {label}
+      </Text>
+      <Figure testID={testID}>{amount}</Figure>
+      <Icon icon={CaretRightIcon} tone="ink-quiet" size={14} />
+    </Tap>
+  );
+}
+
+function CashTile({ icon, label, amount, testID, onPress }: Omit<StripProps, 'tone'>) {
+  return (
+    <Tap className={`${TILE} bg-brand-ink`} onPress={onPress}>
+      <Icon icon={icon} tone="on-action" weight="fill" />
+      <View>
+        <Figure fit size="tile" tone="on-action" testID={testID}>
+          {amount}
+        </Figure>
+        <Text variant="note" tone="on-action">
+          {label}
+        </Text>
+      </View>
+    </Tap>
+  );
+}
+
 export function Tiles({ portfolio }: { portfolio: Portfolio }) {
   const t = useT();
   const money = useMoneyText();
   const navigation = useAppNavigation();
   const available = portfolio.cash.find(({ currency }) => currency === 'THB')?.available ?? '0';
   const holds = portfolio.cash.filter(({ onHold }) => dec(onHold).gt('0'));
+  const cash = {
+    icon: WalletIcon,
+    label: t('home.available'),
+    amount: money(available, 'THB'),
+    testID: 'home-available',
+    onPress: () => navigation.navigate('Cash'),
+  };
   return (
     <View className="gap-item">
-      <View className="flex-row gap-item">
-        <Tap className={`${TILE} bg-brand-ink`} onPress={() => navigation.navigate('Cash')}>
-          <Icon icon={WalletIcon} tone="on-action" weight="fill" />
-          <View>
-            <Figure fit size="tile" tone="on-action" testID="home-available">
-              {money(available, 'THB')}
-            </Figure>
-            <Text variant="note" tone="on-action">
-              {t('home.available')}
-            </Text>
-          </View>
-        </Tap>
-        <GainTile portfolio={portfolio} />
-      </View>
+      {portfolio.holdings.length > 0 ? (
+        <View className="flex-row gap-item">
+          <CashTile {...cash} />
+          <GainTile portfolio={portfolio} />
+        </View>
+      ) : (
+        // A strip leaves the empty state's buttons in view.
+        <Strip tone="neutral" {...cash} />
+      )}
       {holds.map(({ currency, onHold }) => (
-        <Tap
+        <Strip
           key={currency}
-          className="flex-row items-center gap-2 rounded-panel bg-caution-wash px-4 py-3"
+          icon={ClockIcon}
+          tone="caution"
+          label={t('home.onHold')}
+          amount={money(onHold, currency)}
+          testID={`home-on-hold-${currency}`}
           onPress={() => navigation.navigate('HeldOrders', { currency })}
-        >
-          <Icon icon={ClockIcon} tone="caution" size={18} weight="fill" />
-          <Text variant="label" className="flex-1">
-            {t('home.onHold')}
-          </Text>
-          <Figure testID={`home-on-hold-${currency}`}>{money(onHold, currency)}</Figure>
-          <Icon icon={CaretRightIcon} tone="ink-quiet" size={14} />
-        </Tap>
+        />
       ))}
     </View>
   );
