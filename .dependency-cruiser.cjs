@@ -1,8 +1,8 @@
 // A server feature may import only the index of a feature in an earlier tier.
 const TIERS = [
-  ['database', 'clock', 'secrets'],
+  ['database', 'clock'],
   ['events', 'http'],
-  ['throttle'],
+  ['secrets', 'throttle'],
   ['ledger', 'catalog', 'auth', 'staff', 'notifications', 'venues', 'bank', 'disclosures'],
   ['keys', 'quotes', 'rates', 'kyc', 'analytics', 'watchlist'],
   ['eligibility'],
