@@ -1,4 +1,3 @@
-export { alerts } from './alerts';
 export { analytics } from './analytics';
 export { cash } from './cash';
 export { charts } from './charts';

@@ -1,3 +1,0 @@
-import type { Area } from '../wording';
-
-export const alerts = {} satisfies Area;
