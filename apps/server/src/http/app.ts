@@ -8,6 +8,7 @@ import { ApiError } from './api-error';
 import { replyWithError } from './errors';
 
 export const BODY_LIMIT_BYTES = 128 * 1024;
+const STOP_GRACE_MS = 10_000;
 const SOCKET_MESSAGE_LIMIT_BYTES = 16 * 1024;
 
 export async function createApp(log: FastifyBaseLogger, trustedProxies?: string) {
@@ -21,6 +22,10 @@ export async function createApp(log: FastifyBaseLogger, trustedProxies?: string)
     routerOptions: { maxParamLength: 400 },
   });
   app.decorateRequest('principal', null);
+  // A client that never reads its reply must not keep a stopping node alive.
+  app.addHook('preClose', async () => {
+    setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS).unref();
+  });
 
   app.setValidatorCompiler<ZodType>(({ schema, httpPart }) => (input: unknown) => {
     const result = schema.safeParse(input ?? {}, { reportInput: true });
