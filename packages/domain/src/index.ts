@@ -40,3 +40,4 @@ export * from './prices/ticks';
 export * from './refusal';
 export * from './time/day';
 export * from './time/zone';
+export * from './orders/venue-terms';

@@ -1,5 +1,12 @@
 import type { Instrument } from '@sft/contract';
-import { ZERO, type FreeBalances, type Side, type TradeFacts } from '@sft/domain';
+import {
+  withVenueLot,
+  withVenueTick,
+  ZERO,
+  type FreeBalances,
+  type Side,
+  type TradeFacts,
+} from '@sft/domain';
 import type { Books } from '../ledger';
 import { cashAccountOf, unitsAccountOf } from './accounts';
 import type { OrdersDeps } from './deps';
@@ -15,7 +22,7 @@ export function tradeFacts(
   const quote = quotes.get(instrument.id);
   const market = {
     phase,
-    ticks,
+    ticks: withVenueTick(ticks, quote),
     calendar: catalog.calendarOf(instrument.assetClass),
     price: quote?.price,
     previousClose: quote?.previousClose,
@@ -26,7 +33,7 @@ export function tradeFacts(
     rates:
       instrument.currency === 'THB' ? {} : { USD: rates.latest('USD'), HKD: rates.latest('HKD') },
   };
-  return { instrument, market, balances, now };
+  return { instrument: withVenueLot(instrument, quote), market, balances, now };
 }
 
 /** What an order can draw on. A buy is judged on cash alone and a sale on units alone. */

@@ -1,5 +1,13 @@
 import type { Instrument } from '@sft/contract';
-import { calendarFor, payCurrencyOf, phaseAt, ZERO, type OrderFacts } from '@sft/domain';
+import {
+  calendarFor,
+  payCurrencyOf,
+  phaseAt,
+  withVenueLot,
+  withVenueTick,
+  ZERO,
+  type OrderFacts,
+} from '@sft/domain';
 import { useMemo } from 'react';
 import { owedAmong, useDisclosures } from '@/api/hooks/disclosures';
 import { useMe } from '@/api/hooks/me';
@@ -29,6 +37,7 @@ export function useOrderFacts(instrument: Instrument) {
     floor,
     halted,
   }));
+  const reference = useQuotePart(instrument, ({ lotSize, tickSize }) => ({ lotSize, tickSize }));
   const signs = useQuotePart(instrument, (quote) => quote.signs);
   const best = useBookPart(instrument, ({ bids, offers }) => ({
     bestBid: bids[0]?.price,
@@ -40,7 +49,7 @@ export function useOrderFacts(instrument: Instrument) {
     const { cash, holdings } = portfolio.data;
     const now = serverNow();
     return {
-      instrument,
+      instrument: withVenueLot(instrument, reference),
       now,
       investor: {
         ...me.data,
@@ -59,7 +68,7 @@ export function useOrderFacts(instrument: Instrument) {
         signs,
         calendar,
         phase: state?.phase ?? phaseAt(calendar, now),
-        ticks: state?.ticks,
+        ticks: withVenueTick(state?.ticks, reference),
         rates: Object.fromEntries(rates.data?.map((rate) => [rate.currency, rate]) ?? []),
       },
     };
