@@ -41,10 +41,12 @@ export interface Notifications extends Feature {
 const ADD = `
   insert into notifications (id, user_id, type, title, body, subject, created_at)
   select gen_random_uuid(), "userId", type, title, body, subject, $2
-  from jsonb_to_recordset($1::jsonb) as item ("userId" uuid, type text, title jsonb, body jsonb, subject jsonb)
+  from rows from (jsonb_to_recordset($1::jsonb) as ("userId" uuid, type text, title jsonb, body jsonb, subject jsonb))
+    with ordinality as item
   where not exists (
     select from muted_notifications where user_id = item."userId" and type = item.type
   )
+  order by ordinality
   returning user_id as "userId", id`;
 
 const INBOX = `
