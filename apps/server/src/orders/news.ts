@@ -18,7 +18,7 @@ import { beginStep, finish, holdNeededBy, record, releaseSpareHold, type Step } 
 export type News =
   | PlatformMessage<'order_update' | 'fill' | 'request_refused'>
   /** The venue was asked at its time `at`. If it knew the order, its fills and report came first. */
-  | { type: 'checked'; orderId: string; known: boolean; at: number }
+  | { type: 'checked'; orderId: string; known: boolean; amendId?: string | null; at: number }
   /** The command provably never left. */
   | { type: 'never_sent'; orderId: string; amendId?: string };
 
@@ -52,11 +52,22 @@ function adoptAmend(step: Step) {
   releaseSpareHold(step);
 }
 
+/**
+ * A report counts shares and names no fill, so a fill at the new, lower price can stand in for a
+ * lost one at the old. Only a status request, which lists every fill, settles that.
+ */
+function mayHideDearerFill({ amend, holdPrice }: OrderRow, report: Report): boolean {
+  if (!amend || !holdPrice || report.status !== 'open' || report.amendId !== amend.amendId)
+    return false;
+  return dec(amend.limitPrice).lt(holdPrice) && dec(report.filledQuantity).gt(amend.filledBefore);
+}
+
 /** A report frees money, so it waits until every fill that it counts has taken its share. */
 function heedReport(step: Step) {
   const { order } = step;
   const { report } = order;
   if (!report || dec(order.filledQty).lt(report.filledQuantity)) return;
+  if (mayHideDearerFill(order, report)) return;
   order.report = null;
   if (report.amendId === order.amend?.amendId) adoptAmend(step);
   if (report.status === 'filled') finish(step, 'fill_all');
@@ -151,6 +162,11 @@ function decide(step: Step, news: News): Step | null {
       // Until its send-by time a command may still be on its way. After it, the venue refuses it.
       if (!news.known) {
         return sendBy && news.at > sendBy.getTime() ? giveUp(step, REASONS.notReceived) : null;
+      }
+      if (amend && news.amendId === amend.amendId) {
+        adoptAmend(step);
+        heedReport(step);
+        return step;
       }
       return amend && news.at > amend.sendBy
         ? dropAmend(step, amend.amendId, REASONS.notReceived)

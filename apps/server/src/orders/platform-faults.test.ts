@@ -172,6 +172,25 @@ describe('a fill crosses a request', () => {
     });
   });
 
+  test('a later fill does not stand in for one that was lost before an amend', async () => {
+    const trader = await newTrader(standin);
+    const order = await trader.place({ quantity: '300' });
+    const lost = { orderId: order.id, quantity: '100', price: '20', fillId: 'lost' };
+    platform().fill({ ...lost, lose: ['fill', 'order_update'] });
+    await trader.amend(order, { limitPrice: '19' });
+    platform().fill({ ...lost, price: '19', fillId: 'later', lose: ['order_update'] });
+    await standin.settle();
+    // The order can still cost 5,800.43, which leaves 4,199.57.
+    await expect(trader.withdraw('4199.58')).rejects.toMatchObject({ status: 422 });
+    await wait(6);
+    expect(await trader.latest(order)).toMatchObject({
+      limitPrice: '19',
+      pendingAmend: null,
+      filledQty: '200',
+      held: '1900.14',
+    });
+  });
+
   test.each(['refuse', 'lose_order', 'unreachable'] as const)(
     '%s: a failed amend leaves the order as it was',
     async (mode) => {

@@ -42,7 +42,13 @@ export function createReconciler({ database, log, assetClass, link, learn }: Rec
 
     async function settle(order: OrderRow) {
       const status = known.get(order.id);
-      const checked: News = { type: 'checked', orderId: order.id, known: !!status, at: answer.at };
+      const checked: News = {
+        type: 'checked',
+        orderId: order.id,
+        known: !!status,
+        amendId: status?.update.amendId,
+        at: answer.at,
+      };
       if (unknown.has(order.id) && order.status !== 'submitted') {
         log.error({ orderId: order.id }, 'the venue has lost an order that it had accepted');
       }

@@ -138,7 +138,7 @@ export function requestAmend(order: OrderRow, wanted: Amendment, hold: Decimal, 
     limitPrice: dec(wanted.limitPrice).toFixed(),
     sendBy: now.getTime() + SEND_WITHIN_MS,
   };
-  step.order.amend = amend;
+  step.order.amend = { ...amend, filledBefore: order.filledQty };
   step.commands.push(amend);
   record(step, { kind: 'amend_requested', quantity: amend.quantity, price: amend.limitPrice });
   setHold(step, hold);

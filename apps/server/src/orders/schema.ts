@@ -19,7 +19,8 @@ import {
 import { instant } from '../database';
 
 export type Reason = Pick<Refusal, 'code' | 'params'>;
-export type PendingAmend = PlatformMessage<'amend'>;
+/** `filledBefore` is the quantity that was booked when the amend was asked for. */
+export type PendingAmend = PlatformMessage<'amend'> & { filledBefore: string };
 export type Report = PlatformMessage<'order_update'>;
 /** `version` is the order's, and puts events and fills in one sequence. */
 export type HistoryEntry = OrderEvent & { version: number };
