@@ -1,4 +1,5 @@
 import { newTrader, startStandin, type Standin } from '@sft/cli/testing';
+import { dec } from '@sft/domain';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 
 let standin: Standin;
@@ -54,6 +55,26 @@ test('a fund sale by amount holds every free unit until it is priced', async () 
     proceeds: '4000.00',
   });
   expect(await trader.holding('PIN-SET50-RMF')).toBeUndefined();
+});
+
+test('a fund purchase that an operator resolves is booked as a fill would be, and once', async () => {
+  const trader = await newTrader(standin);
+  const order = await trader.place({ ...fund('PIN-SET50-A'), amount: '1000' });
+  await standin.backend.operations.resolveOrder(
+    {
+      orderId: order.id,
+      fills: [{ fillId: 'F1', quantity: dec('80.9998'), price: dec('12.3457') }],
+    },
+    { reference: order.id, reason: 'Contract note', by: { operator: 'test' } },
+  );
+  expect(await trader.latest(order)).toMatchObject({ status: 'filled', fee: '10.00' });
+
+  await trader.fill(order, '80.9998', '12.3457', 'F1');
+  expect(await trader.cash()).toMatchObject({ available: '8990.00', onHold: '0.00' });
+  expect(await trader.holding('PIN-SET50-A')).toMatchObject({
+    quantity: '80.9998',
+    cost: '1000.00',
+  });
 });
 
 test('a bond is bought by face value, with its accrued interest on top', async () => {
