@@ -69,5 +69,3 @@ export function createFeatures(foundation: Foundation<Settings>) {
     operations: createOperations(deps),
   }));
 }
-
-export type Features = ReturnType<typeof createFeatures>;

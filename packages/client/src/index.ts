@@ -102,4 +102,3 @@ export const createClient = (options: ClientOptions) => createCalls(routes, opti
 export const createSandboxClient = (options: ClientOptions) => createCalls(sandboxRoutes, options);
 
 export type Client = ReturnType<typeof createClient>;
-export type SandboxClient = ReturnType<typeof createSandboxClient>;

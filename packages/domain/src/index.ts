@@ -34,6 +34,7 @@ export * from './plans/rebalance';
 export * from './plans/schedule';
 export * from './portfolio/position';
 export * from './portfolio/valuation';
+export * from './portfolio/withdrawable';
 export * from './prices/band';
 export * from './prices/staleness';
 export * from './prices/ticks';

@@ -23,8 +23,7 @@ function textsIn(language: Language): Record<string, string> {
   );
 }
 
-/** The settings for any i18next instance that reads this catalog. */
-export const i18nOptions = {
+const i18nOptions = {
   resources: { th: { translation: textsIn('th') }, en: { translation: textsIn('en') } },
   fallbackLng: 'th',
   keySeparator: false,

@@ -20,8 +20,6 @@ interface Line {
 const isOrderEvent = (arrival: Arrival) =>
   typeof arrival === 'object' && 'message' in arrival && 'orderId' in Object(arrival.message);
 
-export type Network = ReturnType<typeof createNetwork>;
-
 /** Sockets and socket timers in memory. Nothing arrives, and no timer fires, until it is told to. */
 export function createNetwork(venue: Venue, dice: Dice, tamper: (frame: string) => string) {
   const lines = new Set<Line>();

@@ -67,8 +67,6 @@ function found([row]: UserRow[]): UserRow {
   return row;
 }
 
-export type Accounts = ReturnType<typeof createAccounts>;
-
 export function createAccounts({ database, clock, events }: Foundation) {
   const select = (session: Session, userId: string) =>
     session.orm.select().from(users).where(eq(users.id, userId));

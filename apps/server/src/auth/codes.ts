@@ -21,8 +21,6 @@ export type CodePurpose = 'sign_in' | 'contact' | 'unlock' | 'recovery';
 
 export const wrongCode = () => new ApiError(422, 'wrong_code', { field: 'code' });
 
-export type Codes = ReturnType<typeof createCodes>;
-
 /** One-time codes. Nothing here looks at accounts, so no reply can reveal who has one. */
 export function createCodes(
   { database, clock, log, settings }: Foundation<DeliverySettings>,

@@ -29,8 +29,6 @@ const RECORD_VERDICT = `
 
 const pinLocked = () => new ApiError(403, 'pin_locked');
 
-export type Confirmations = ReturnType<typeof createConfirmations>;
-
 export function createConfirmations({ database, clock, events }: Foundation, secrets: Secrets) {
   const keyCache = createReadCache(events, accountChanged, async (userId) => {
     const [row] = await database.query<{ locked: boolean; digests: string[] }>(LOAD_KEYS, [userId]);

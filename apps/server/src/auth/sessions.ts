@@ -48,8 +48,6 @@ function mintTokens(id: string) {
   return { tokens, digests };
 }
 
-export type Sessions = ReturnType<typeof createSessions>;
-
 export function createSessions({ database, clock, events }: Foundation) {
   const cache = createReadCache(events, sessionChanged, async (id) => {
     const [row] = await database.query<Cached>(LOAD, [id]);
@@ -98,17 +96,15 @@ export function createSessions({ database, clock, events }: Foundation) {
     async open(tx: Tx, userId: string, { expires = true } = {}) {
       const [id, now] = [randomUUID(), clock.now()];
       const { tokens, digests } = mintTokens(id);
-      await tx.orm
-        .insert(sessions)
-        .values({
-          id,
-          userId,
-          ...digests,
-          expires,
-          createdAt: now,
-          refreshedAt: now,
-          lastSeenAt: now,
-        });
+      await tx.orm.insert(sessions).values({
+        id,
+        userId,
+        ...digests,
+        expires,
+        createdAt: now,
+        refreshedAt: now,
+        lastSeenAt: now,
+      });
       return tokens;
     },
 

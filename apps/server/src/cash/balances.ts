@@ -1,10 +1,5 @@
-import {
-  checkWithdrawable,
-  type CashBalance,
-  type CashCurrency,
-  type Language,
-} from '@sft/contract';
-import { bangkokDay, sumOf, withdrawableCash, type Decimal } from '@sft/domain';
+import type { CashBalance, CashCurrency, Language } from '@sft/contract';
+import { bangkokDay, checkWithdrawable, sumOf, withdrawableCash, type Decimal } from '@sft/domain';
 import type { Session } from '../database';
 import { refusalError } from '../eligibility';
 import { EMPTY_BALANCE, MAIN_BOOK, mainAccount } from '../ledger';

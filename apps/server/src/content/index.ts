@@ -15,8 +15,6 @@ const { body: _body, ...LISTED_COLUMNS } = getTableColumns(insights);
 const positionSchema = z.tuple([instantSchema, idSchema]);
 const isPublished = eq(insights.status, 'published');
 
-export type Content = ReturnType<typeof createContent>;
-
 export function createContent(deps: ContentDeps) {
   const { database, catalog } = deps;
   const editing = createEditing(deps);

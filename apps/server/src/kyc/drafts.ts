@@ -17,8 +17,6 @@ export interface Application {
   images: ImageRefs;
 }
 
-export type Drafts = ReturnType<typeof createDrafts>;
-
 export function createDrafts({ secrets }: KycContext) {
   return {
     async read(session: Session, userId: string): Promise<Application> {

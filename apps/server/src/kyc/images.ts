@@ -19,8 +19,6 @@ const DELETE_UNUSED = `
 
 export const kindsIn = (refs: ImageRefs) => KYC_IMAGE_KINDS.filter((kind) => refs[kind]);
 
-export type Images = ReturnType<typeof createImages>;
-
 export function createImages({ database, secrets }: KycContext) {
   return {
     /** Checks and encrypts an upload, before any transaction is open. */

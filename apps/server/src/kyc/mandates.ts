@@ -15,8 +15,6 @@ const MANDATES_PER_SWEEP = 50;
 
 type Mandate = typeof mandates.$inferSelect;
 
-export type Mandates = ReturnType<typeof createMandates>;
-
 /** Puts accounts to the bank's automatic transfer system, and keeps the user's link in step. */
 export function createMandates({ database, clock, events, log, auth, bank, secrets }: KycContext) {
   const asking = new Set<Promise<void>>();

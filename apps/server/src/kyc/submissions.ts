@@ -17,8 +17,6 @@ export type Submission = typeof kycSubmissions.$inferSelect;
 
 export const fullName = ({ firstName, lastName }: PersonalDetails) => `${firstName} ${lastName}`;
 
-export type Submissions = ReturnType<typeof createSubmissions>;
-
 export function createSubmissions({ clock, secrets }: KycContext) {
   return {
     fileOf: ({ userId, sealed }: Submission) => secrets.openJson<CaseFile>(userId, sealed),

@@ -19,8 +19,6 @@ interface Changed {
   hasTraded: boolean;
 }
 
-export type Changes = ReturnType<typeof openChanges>;
-
 /** Carries out steps inside one `ledger.transact`. It is the only writer of orders and fills. */
 export function openChanges(deps: OrdersDeps, books: Books, tx: Tx) {
   const { catalog, events, notifications } = deps;

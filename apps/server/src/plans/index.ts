@@ -11,8 +11,6 @@ import { listPlans, showDetail, showPlan } from './views';
 export type { ModelChanges } from './models';
 export type { PlanModel } from './schema';
 
-export type Plans = ReturnType<typeof createPlans>;
-
 export function createPlans(deps: PlansDeps) {
   const show = ({ userId, id }: { userId: string; id: string }) => showPlan(deps, userId, id);
   deps.keys.present('plan', (userId, id) => show({ userId, id }));

@@ -28,8 +28,6 @@ function companyOf({ symbol, price }: Pick<SimulatedListing, 'symbol' | 'price'>
   };
 }
 
-export type SimulatedAnalytics = ReturnType<typeof createSimulatedAnalytics>;
-
 export function createSimulatedAnalytics(options: SimulatedAnalyticsOptions) {
   const companies = new Map(
     options.listings

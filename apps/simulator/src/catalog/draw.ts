@@ -1,7 +1,5 @@
 import { createHash } from 'node:crypto';
 
-export type Draw = ReturnType<typeof drawFor>;
-
 /**
  * Made-up figures that depend only on their subject and name, so that adding an instrument
  * changes no other, and a restarted sandbox sees the same catalog.

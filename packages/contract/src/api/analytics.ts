@@ -22,7 +22,6 @@ const screenRowSchema = z.object({
   value: decimalSchema,
 });
 
-export type Analysis = z.infer<typeof analysisSchema>;
 export type StockScreen = (typeof STOCK_SCREENS)[number];
 export type ScreenRow = z.infer<typeof screenRowSchema>;
 

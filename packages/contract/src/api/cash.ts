@@ -1,14 +1,4 @@
-import {
-  checkCash,
-  dec,
-  formatDate,
-  formatMoney,
-  parseAmount,
-  refusalOf,
-  sumOf,
-  type Decimal,
-  type Refusal,
-} from '@sft/domain';
+import { parseAmount } from '@sft/domain';
 import { z } from 'zod';
 import { bankCallback, bankFailureReason } from '../protocols/bank';
 import { defineRoute } from '../route';
@@ -24,7 +14,6 @@ import {
   pageOf,
   pageQuerySchema,
   refuseInput,
-  type Language,
 } from '../values';
 
 const typedSchema = z.union([z.string().max(64), z.number().transform(String)]);
@@ -86,31 +75,7 @@ export const conversionQuoteSchema = z.object({
 
 export type CashBalance = z.infer<typeof cashBalanceSchema>;
 export type Transfer = z.infer<typeof transferSchema>;
-export type Rate = z.infer<typeof rateSchema>;
 export type ConversionQuote = z.infer<typeof conversionQuoteSchema>;
-
-/** Refuses an amount that cannot leave today, naming the first day on which it could. */
-export function checkWithdrawable(
-  balance: CashBalance,
-  amount: Decimal,
-  language: Language,
-): Refusal | null {
-  const { currency, available, withdrawable, unsettled } = balance;
-  const short = checkCash(amount, available, currency, 'amount');
-  if (short || amount.lte(withdrawable)) return short;
-
-  const stillUnsettledAfter = (index: number) =>
-    sumOf(unsettled.slice(index + 1).map((day) => day.amount));
-  const { date } = unsettled.find((_, index) =>
-    amount.lte(dec(available).minus(stillUnsettledAfter(index))),
-  )!;
-  const params = {
-    withdrawable: formatMoney(withdrawable, currency),
-    date: formatDate(date, language),
-    settlementDate: date,
-  };
-  return refusalOf('unsettled_cash', params, 'amount');
-}
 
 export const cashRoutes = {
   getCash: defineRoute({

@@ -100,7 +100,6 @@ export type InsightStatus = z.infer<typeof statusSchema>;
 export type InsightSummary = z.infer<typeof insightSummarySchema>;
 export type Insight = z.infer<typeof insightSchema>;
 export type InsightInput = z.infer<typeof insightInputSchema>;
-export type StaffInsightSummary = z.infer<typeof staffInsightSummarySchema>;
 export type StaffInsight = z.infer<typeof staffInsightSchema>;
 
 // Two full bodies of Thai, at three bytes a letter.

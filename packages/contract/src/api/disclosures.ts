@@ -59,5 +59,4 @@ export const disclosuresRoutes = {
 export type DisclosureTopic = z.infer<typeof disclosureTopicSchema>;
 export type DisclosureText = z.infer<typeof disclosureTextSchema>;
 export type Disclosure = z.infer<typeof disclosureSchema>;
-export type DisclosureAck = z.infer<typeof disclosureAckSchema>;
 export type Operator = z.infer<typeof operatorSchema>;

@@ -1,3 +1,4 @@
+import { ORDER_STATUSES } from '@sft/domain';
 import { z } from 'zod';
 import { defineRoute } from '../route';
 import {
@@ -46,15 +47,7 @@ export const orderSchema = z.object({
   fee: decimalSchema,
   /** THB for one unit of `cashCurrency` when the order was placed. Null for THB. */
   fxRate: decimalSchema.nullable(),
-  status: z.enum([
-    'draft',
-    'submitted',
-    'open',
-    'partially_filled',
-    'filled',
-    'cancelled',
-    'rejected',
-  ]),
+  status: z.enum(ORDER_STATUSES),
   filledQty: decimalSchema,
   avgPrice: decimalSchema.nullable(),
   /** Why it was cancelled or rejected: a code of the refusal catalog. */

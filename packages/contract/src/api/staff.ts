@@ -112,6 +112,5 @@ export const staffRoutes = {
 };
 
 export type StaffMember = z.infer<typeof staffMemberSchema>;
-export type KycCaseSummary = z.infer<typeof kycCaseSummarySchema>;
 export type KycCase = z.infer<typeof kycCaseSchema>;
 export type KycDecision = z.output<typeof kycDecisionInput>;

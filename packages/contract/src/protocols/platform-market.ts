@@ -10,7 +10,6 @@ export const wireSymbol = z.string().min(1).max(64);
 export const wireRequestId = z.number().int().nonnegative();
 
 export const platformPhases = ['pre_open', 'open', 'intermission', 'pre_close', 'closed'] as const;
-export type PlatformPhase = (typeof platformPhases)[number];
 
 export const platformCandleIntervals = ['5m', '30m', '1h', '1d'] as const;
 export type PlatformCandleInterval = (typeof platformCandleIntervals)[number];
@@ -162,6 +161,4 @@ export const marketEvents = [
   statistics,
 ] as const;
 
-export type PlatformCandle = z.infer<typeof candle>;
-export type PlatformDepthLevel = z.infer<typeof depthLevel>;
 export type PlatformTickStep = z.infer<typeof tickStep>;

@@ -25,12 +25,6 @@ export function formatDayMonth(when: DateLike, language: Language): string {
   return `${dayOfMonth} ${SHORT_MONTHS[language][month - 1]}`;
 }
 
-/** "Jan 2027" or "ม.ค. 2570" */
-export function formatMonthYear(when: DateLike, language: Language): string {
-  const day = toDay(when);
-  return `${SHORT_MONTHS[language][dayParts(day).month - 1]} ${shownYear(day, language)}`;
-}
-
 /** "6 Jan 2027" or "6 ม.ค. 2570" */
 export function formatDate(when: DateLike, language: Language): string {
   return `${formatDayMonth(when, language)} ${shownYear(toDay(when), language)}`;

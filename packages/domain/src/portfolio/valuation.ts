@@ -1,4 +1,4 @@
-import { dec, type Decimal, maxOf, type Numeric, roundMoney, ZERO } from '../decimal';
+import { dec, type Decimal, type Numeric, roundMoney, ZERO } from '../decimal';
 import { toThb } from '../orders/fx';
 
 /** Trades in one instrument on its market's current day, in its currency and before fees. */
@@ -33,9 +33,4 @@ export function valueHolding(holding: {
     marketValueThb: toThb(value, rateThb),
     dayChangeThb: toThb(value.minus(openingValue).minus(today.netValue), rateThb),
   };
-}
-
-/** Sale proceeds can buy at once, but can leave or change currency only when they have settled. */
-export function withdrawableCash(available: Numeric, unsettledProceeds: Numeric): Decimal {
-  return maxOf(dec(available).minus(unsettledProceeds), ZERO);
 }

@@ -14,12 +14,7 @@ function useWatch(list: typeof watchedQuotes, instrument: Watched | undefined): 
   }, [list, focused, id, assetClass]);
 }
 
-/** The live quote. Call it in the smallest component that shows it: each tick draws that again. */
-export function useQuote(instrument: Watched | undefined): Quote | undefined {
-  return useQuotePart(instrument, (quote) => quote);
-}
-
-/** Some fields of the live quote. The caller is drawn again only when they change. */
+/** Some fields of the live quote. Call it in the smallest component: a change draws that again. */
 export function useQuotePart<Part>(
   instrument: Watched | undefined,
   select: (quote: Quote) => Part,
@@ -58,14 +53,6 @@ export function useBookPart<Part>(
   );
 }
 
-export function useBook(instrument: Watched | undefined): Book | undefined {
-  return useBookPart(instrument, (book) => book);
-}
-
 export function useMarketState(assetClass: AssetClass | undefined): MarketState | undefined {
   return useMarketData(({ markets }) => assetClass && markets[assetClass]);
 }
-
-/** The latest quote, for an event handler. It subscribes to nothing. */
-export const peekQuote = (instrumentId: string): Quote | undefined =>
-  useMarketData.getState().quotes[instrumentId];

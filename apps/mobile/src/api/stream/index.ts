@@ -1,11 +1,3 @@
 export { connectStream } from './connection';
 export { onNotification } from './events';
-export {
-  peekQuote,
-  useBook,
-  useBookPart,
-  useMarketState,
-  useQuote,
-  useQuotePart,
-  useQuotes,
-} from './hooks';
+export { useBookPart, useMarketState, useQuotePart, useQuotes } from './hooks';

@@ -1,5 +1,5 @@
-import { checkWithdrawable, type CashCurrency } from '@sft/contract';
-import { parseAmount } from '@sft/domain';
+import type { CashCurrency } from '@sft/contract';
+import { checkWithdrawable, parseAmount } from '@sft/domain';
 import { useState } from 'react';
 import { useCash } from '@/api/hooks/cash';
 import { useTypedNumber } from '@/components/keypad';
