@@ -16,13 +16,7 @@ import {
 } from './platform-trading';
 
 export { platformCandleIntervals, platformPhases } from './platform-market';
-export type {
-  PlatformCandle,
-  PlatformCandleInterval,
-  PlatformDepthLevel,
-  PlatformPhase,
-  PlatformTickStep,
-} from './platform-market';
+export type { PlatformCandleInterval, PlatformTickStep } from './platform-market';
 export {
   MAX_FILLS_PER_PAGE,
   MAX_ORDERS_PER_STATUS_REQUEST,
