@@ -24,7 +24,7 @@ function model(
 }
 
 export const ROBO_MODELS = [
-  model(1, ['preserve', 'Preserve', 'รักษาเงินต้น'], {
+  model(1, ['preserve', 'Preserve', 'เน้นความมั่นคง'], {
     'PIN-CASH-E': '0.6',
     'WAN-TBILL-E': '0.4',
   }),

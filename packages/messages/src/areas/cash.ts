@@ -5,7 +5,7 @@ export const cash = {
   currency: { en: 'Currency', th: 'สกุลเงิน' },
   THB: { en: 'Thai baht', th: 'เงินบาท' },
   USD: { en: 'US dollars', th: 'ดอลลาร์สหรัฐ' },
-  canBuy: { en: 'Available to buy', th: 'ใช้ซื้อได้' },
+  canBuy: { en: 'Available to buy', th: 'วงเงินซื้อ' },
   heldForOrders: { en: 'Held for orders', th: 'กันไว้สำหรับคำสั่งซื้อ' },
   heldForTransfers: { en: 'Held for the bank', th: 'รอธนาคารดำเนินการ' },
   withdrawable: { en: 'Can be withdrawn', th: 'ถอนได้' },

@@ -40,7 +40,7 @@ export const confirm = {
   made_transfer: { en: 'Your transfer was received', th: 'ได้รับคำขอโอนเงินแล้ว' },
   made_conversion: { en: 'Your money was converted', th: 'แลกเงินสำเร็จแล้ว' },
   made_plan: { en: 'Your plan was started', th: 'เริ่มแผนลงทุนแล้ว' },
-  notMade_order: { en: 'Your order was not placed', th: 'คำสั่งไม่ได้ถูกส่ง' },
+  notMade_order: { en: 'Your order was not placed', th: 'ส่งคำสั่งไม่สำเร็จ' },
   notMade_transfer: { en: 'Your transfer was not made', th: 'ไม่ได้ทำรายการโอนเงิน' },
   notMade_conversion: { en: 'Your money was not converted', th: 'ไม่ได้ทำรายการแลกเงิน' },
   notMade_plan: { en: 'Your plan was not started', th: 'ยังไม่ได้เริ่มแผนลงทุน' },

@@ -1,7 +1,7 @@
 import type { Area } from '../wording';
 
 export const gate = {
-  offline: { en: 'You are offline', th: 'ออฟไลน์อยู่' },
+  offline: { en: 'You are offline', th: 'ไม่มีการเชื่อมต่อ' },
   offlineAsOf: { en: 'Offline, as of {{time}}', th: 'ออฟไลน์ ข้อมูล ณ {{time}}' },
   offline_why: {
     en: 'Orders and transfers are off until the connection is back.',

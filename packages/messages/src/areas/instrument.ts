@@ -65,7 +65,7 @@ export const instrument = {
   time: { en: 'Time', th: 'เวลา' },
   side: { en: 'Side', th: 'ฝั่ง' },
   price: { en: 'Price', th: 'ราคา' },
-  auction: { en: 'Auction', th: 'ประมูล' },
+  auction: { en: 'Auction', th: 'ATO/ATC' },
 
   keyData: { en: 'Key data', th: 'ข้อมูลสำคัญ' },
   name: { en: 'Name', th: 'ชื่อ' },

@@ -33,7 +33,7 @@ export const orders = {
   state_rejected: { en: 'Rejected', th: 'ถูกปฏิเสธ' },
   why_queued: {
     en: 'It will be sent on {{time}}. You can cancel it until then.',
-    th: 'ระบบจะส่งคำสั่งใน {{time}} คุณยกเลิกได้ก่อนถึงเวลานั้น',
+    th: 'กำหนดส่งคำสั่ง {{time}} คุณยกเลิกได้ก่อนถึงเวลานั้น',
   },
   why_pending: {
     en: 'Submitted. The trading platform has not answered yet; there is no need to send it again.',

@@ -3,7 +3,7 @@ import type { Area } from '../wording';
 export const plans = {
   title: { en: 'Intelligent portfolios', th: 'พอร์ตอัจฉริยะ' },
   yours: { en: 'Your plans', th: 'แผนของคุณ' },
-  emptyTitle: { en: 'No plans yet', th: 'ยังไม่มีแผนการลงทุน' },
+  emptyTitle: { en: 'No plans yet', th: 'ยังไม่มีแผนลงทุน' },
   emptyMessage: {
     en: 'Choose a model or a theme. We buy the funds and keep them in balance each month.',
     th: 'เลือกพอร์ตต้นแบบหรือธีม แล้วเราจะซื้อกองทุนและปรับสัดส่วนให้ทุกเดือน',
@@ -38,7 +38,7 @@ export const plans = {
   },
   howItWorks: {
     en: 'Each month we check the weights, and rebalance if any is more than {{points}} points from its target. Funds can fall in value. You can pause or close the plan at any time.',
-    th: 'เราตรวจสัดส่วนทุกเดือน และปรับพอร์ตเมื่อกองทุนใดห่างจากเป้าหมายเกิน {{points}} จุด มูลค่ากองทุนอาจลดลงได้ คุณพักหรือปิดแผนได้ทุกเมื่อ',
+    th: 'เราตรวจสัดส่วนทุกเดือน และปรับพอร์ตเมื่อกองทุนใดห่างจากเป้าหมายเกิน {{points}}% ของพอร์ต มูลค่ากองทุนอาจลดลงได้ คุณพักหรือปิดแผนได้ทุกเมื่อ',
   },
   understand: {
     en: 'I understand that this plan’s risk level of {{planLevel}} is above my level of {{level}}.',
@@ -90,7 +90,7 @@ export const plans = {
   pause: { en: 'Pause', th: 'พักแผน' },
   resume: { en: 'Resume', th: 'ลงทุนต่อ' },
   close: { en: 'Close plan', th: 'ปิดแผน' },
-  closeTitle: { en: 'Close this plan?', th: 'ปิดแผนนี้หรือไม่' },
+  closeTitle: { en: 'Close this plan?', th: 'ปิดแผนนี้?' },
   closeMessage: {
     en: 'We sell all its funds at their next NAV and return the cash. This cannot be undone.',
     th: 'เราจะขายกองทุนทั้งหมดที่ราคา NAV ถัดไปและคืนเงินให้คุณ ปิดแล้วเปิดกลับไม่ได้',

@@ -6,7 +6,7 @@ export const recovery = {
     en: 'We check a one-time code and your national ID. Your other devices are then signed out.',
     th: 'เราจะตรวจสอบรหัส OTP และเลขประจำตัวประชาชน จากนั้นอุปกรณ์อื่นจะออกจากระบบ',
   },
-  forgot: { en: 'What did you forget?', th: 'คุณลืมอะไร' },
+  forgot: { en: 'What did you forget?', th: 'รหัสที่ต้องการตั้งใหม่' },
   kind_pin: { en: 'PIN', th: 'PIN' },
   kind_password: { en: 'Password', th: 'รหัสผ่าน' },
   contact: { en: 'Mobile number or e-mail', th: 'เบอร์มือถือหรืออีเมล' },

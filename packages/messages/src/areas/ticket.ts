@@ -16,7 +16,7 @@ export const ticket = {
   sizeUp: { en: 'Raise the quantity', th: 'เพิ่มจำนวน' },
   priceDown: { en: 'Lower the price', th: 'ลดราคา' },
   priceUp: { en: 'Raise the price', th: 'เพิ่มราคา' },
-  available_buy: { en: 'Available', th: 'เงินที่ซื้อได้' },
+  available_buy: { en: 'Available', th: 'วงเงินซื้อ' },
   available_sell: { en: 'Free to sell', th: 'จำนวนที่ขายได้' },
   most_buy: { en: 'Max', th: 'สูงสุด' },
   most_sell: { en: 'All', th: 'ทั้งหมด' },
@@ -35,7 +35,7 @@ export const ticket = {
   navDate: { en: 'NAV date', th: 'วันที่ใช้ NAV' },
   settlementDate: { en: 'Settles on', th: 'วันชำระราคา' },
 
-  retake: { en: 'Retake the test', th: 'ทำแบบประเมินอีกครั้ง' },
+  retake: { en: 'Retake the test', th: 'ทำแบบประเมินใหม่' },
   seeRiskProfile: { en: 'See your risk level', th: 'ดูระดับความเสี่ยงของคุณ' },
   seeCash: { en: 'See your cash', th: 'ดูยอดเงินสด' },
   useLimit: { en: 'Use a limit of {{price}} instead', th: 'เปลี่ยนเป็นระบุราคา {{price}}' },

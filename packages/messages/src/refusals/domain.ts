@@ -124,7 +124,7 @@ export const domainRefusals = {
   },
   face_value_step: {
     en: 'The face value must be a multiple of {{step}}.',
-    th: 'มูลค่าที่ตราไว้ต้องเป็นทวีคูณของ {{step}}',
+    th: 'มูลค่าหน้าตั๋วต้องเป็นทวีคูณของ {{step}}',
   },
   tick_size: {
     en: 'Prices here move in steps of {{tick}}. The nearest are {{below}} and {{above}}.',

@@ -20,7 +20,7 @@ export const marketRefusals = {
   },
   watchlist_full: {
     en: 'Your watchlist is full at {{max}} items. Remove one to add another.',
-    th: 'รายการโปรดครบ {{max}} รายการแล้ว กรุณาลบบางรายการก่อนเพิ่มใหม่',
+    th: 'รายการติดตามครบ {{max}} รายการแล้ว กรุณาลบบางรายการก่อนเพิ่มใหม่',
   },
   too_many_alerts: {
     en: 'You have {{max}} active alerts, the most allowed. Remove one to set another.',

@@ -20,11 +20,11 @@ export const ordersRefusals = {
   },
   order_in_plan: {
     en: 'A plan placed this order. Pause or close the plan instead.',
-    th: 'คำสั่งนี้เป็นของแผนการลงทุน หากต้องการหยุด กรุณาพักหรือปิดแผน',
+    th: 'คำสั่งนี้เป็นของแผนลงทุน หากต้องการหยุด กรุณาพักหรือปิดแผน',
   },
   amend_not_open: {
     en: 'Only a limit order that is open in the market can be changed.',
-    th: 'แก้ไขได้เฉพาะคำสั่งแบบกำหนดราคาที่รอจับคู่อยู่ในตลาด',
+    th: 'แก้ไขได้เฉพาะคำสั่งแบบระบุราคาที่รอจับคู่อยู่ในตลาด',
   },
   amend_in_progress: {
     en: 'The market has not yet answered your last request on this order.',

@@ -7,3 +7,4 @@ export { LivePrice } from './LivePrice';
 export { RiskBadge } from './RiskBadge';
 export { SandboxCode, SandboxPin, SimulatedBadge } from './Sandbox';
 export { useMoneyText } from './use-money-text';
+export { referenceOf } from './reference';

@@ -6,6 +6,7 @@ import { HourglassMediumIcon } from 'phosphor-react-native/src/icons/HourglassMe
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { View } from 'react-native';
 import { isWaiting, useTransfer } from '@/api/hooks/cash';
+import { referenceOf } from '@/components/finance';
 import {
   Button,
   DetailRow,
@@ -85,14 +86,7 @@ function Outcome({ transfer }: { transfer: Transfer }) {
         {finishedAt && (
           <DetailRow label={t('cash.finishedAt')} value={formatDateTime(finishedAt, language)} />
         )}
-        <DetailRow
-          label={t('cash.reference')}
-          value={
-            <Figure selectable size="note" className="shrink text-right">
-              {id}
-            </Figure>
-          }
-        />
+        <DetailRow figure label={t('cash.reference')} value={referenceOf(id)} />
       </Panel>
     </>
   );

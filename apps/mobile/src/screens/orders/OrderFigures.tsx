@@ -1,6 +1,6 @@
 import type { Order } from '@sft/contract';
 import { formatDate, formatDateTime, formatMoney, isLive, ZERO } from '@sft/domain';
-import { formatUnitPrice, instrumentName } from '@/components/finance';
+import { formatUnitPrice, instrumentName, referenceOf } from '@/components/finance';
 import { quantityText } from '@/components/trading';
 import { DetailRow, Panel, Section } from '@/components/ui';
 import { useLanguage, useT } from '@/i18n';
@@ -89,7 +89,7 @@ export function OrderDetails({ order }: { order: Order }) {
         />
       )}
       <DetailRow label={t('orders.placedAt')} value={formatDateTime(order.createdAt, language)} />
-      <DetailRow figure label={t('orders.reference')} value={order.id.slice(-12).toUpperCase()} />
+      <DetailRow figure label={t('orders.reference')} value={referenceOf(order.id)} />
     </Section>
   );
 }
