@@ -7,7 +7,6 @@ interface VenueOrder {
     status: string;
     quantity: string | null;
     limitPrice: string | null;
-    amendId: string | null;
   };
   fills: { fillId: string; quantity: string; price: string }[];
 }
@@ -72,17 +71,14 @@ function* checkAccount(account: Pockets, books: Books, evidence: Evidence) {
 
 /** What the order must hold so that nothing the platform has done, or may yet do, leaves a debt. */
 function exposureOf(order: BookedOrder, atVenue: VenueOrder): number {
-  const { status, quantity, limitPrice, amendId } = atVenue.update;
+  const { status, quantity, limitPrice } = atVenue.update;
   const trades = tradesOf(atVenue);
   const rest = {
     quantity: status === 'open' ? Number(quantity) - sharesIn(trades) : 0,
     price: satang(limitPrice),
   };
   if (order.side === 'sell') return sharesIn([...trades, rest]) - sharesIn(order.fills);
-  // A report counts shares, not which fills, so one from before an amend may be held at the new limit.
-  const unbooked = trades
-    .filter(({ id }) => !order.fills.some((fill) => fill.id === id))
-    .map((trade) => (amendId ? { ...trade, price: Math.min(trade.price, rest.price) } : trade));
+  const unbooked = trades.filter(({ id }) => !order.fills.some((fill) => fill.id === id));
   return cashFor('buy', [...order.fills, ...unbooked, rest]) - cashFor('buy', order.fills);
 }
 
