@@ -50,10 +50,14 @@ export async function pressKeys(within: Page | Locator, digits: string) {
   for (const digit of digits) await button(within, digit).last().click();
 }
 
-export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const serious = violations
+export async function seriousViolations(page: Page) {
+  // No page has frames, so axe can finish in place, which is much quicker.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const { violations } = await axe.analyze();
+  return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => ({ id, nodes: nodes.map(({ html }) => html.slice(0, 300)) }));
-  expect(serious).toEqual([]);
 }
+
+export const expectAccessible = async (page: Page) =>
+  expect(await seriousViolations(page)).toEqual([]);

@@ -15,7 +15,8 @@ export type MessageKey = {
 export type MessageParams = Record<string, string | number>;
 export type RefusalCode = keyof typeof refusal;
 
-function textsIn(language: Language): Record<string, string> {
+/** Every message in one language, by key. */
+export function textsIn(language: Language): Record<string, string> {
   return Object.fromEntries(
     Object.entries<Area>(catalog).flatMap(([name, area]) =>
       Object.entries(area).map(([key, wording]) => [`${name}.${key}`, wording[language]]),

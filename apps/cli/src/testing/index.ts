@@ -6,3 +6,4 @@ export * from './cluster';
 export * from './order-load';
 export * from './trading';
 export * from './app-stream';
+export { loadSampleArticles } from '../demo/articles';

@@ -42,7 +42,7 @@ export function CaseFacts({ kycCase }: { kycCase: KycCase }) {
     bankAccount && (findBank(bankAccount.bankCode)?.name[language] ?? bankAccount.bankCode);
 
   return (
-    <div className="grid gap-4 md:grid-cols-2">
+    <div className="grid gap-4 xl:grid-cols-2">
       <FactGroup
         title={t('console.identity')}
         facts={[
