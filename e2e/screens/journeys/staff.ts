@@ -23,6 +23,7 @@ export const staff: Journey = {
   async 'editor-refused'(s) {
     await s.press('console.content', 'link');
     await s.press('console.new');
+    await s.fill('console.title_th', 'PTT');
     await s.press('console.saveDraft');
   },
 };
