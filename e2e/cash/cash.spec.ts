@@ -32,9 +32,9 @@ test('an investor deposits, converts it all, and waits for a withdrawal', async 
   await expect(button(page, 'Confirm conversion')).toBeVisible();
   await expectAccessible(page);
 
+  await button(page, 'Confirm conversion').click();
   await standin.sandbox.setRate({ body: { currency: 'USD', rateThb: '40' } });
   await standin.sandbox.moveClock({ body: { now: '2027-01-06T10:32:00+07:00' } });
-  await button(page, 'Confirm conversion').click();
   await enterPin(page);
   await button(page, 'Get a new rate').click();
   await expect(shown(page, '$90.00')).toBeVisible();

@@ -20,7 +20,7 @@ export const staff: Journey = {
       .getByRole('link', { name: s.t('console.piece_published') })
       .first()
       .click(),
-  async 'editor-refused'(s) {
+  async 'editor-saved'(s) {
     await s.press('console.content', 'link');
     await s.press('console.new');
     await s.fill('console.title_th', 'PTT');

@@ -34,7 +34,7 @@ const MAX_HEIGHT_SHARE = 0.9;
 // The library's own backdrop, background and handle announce themselves in English.
 function Backdrop(props: BottomSheetBackdropProps) {
   return (
-    <View aria-hidden className="absolute inset-0">
+    <View aria-hidden pointerEvents="box-none" className="absolute inset-0">
       <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />
     </View>
   );
@@ -72,7 +72,11 @@ function PresentedSheet(props: SheetProps & { onGone: () => void }) {
   useEffect(() => {
     if (open) return;
     closedByOwner.current = true;
-    modal.current?.dismiss();
+    const dismiss = () => modal.current?.dismiss();
+    dismiss();
+    // A sheet that closed before it saw itself open stays mounted, unseen, until it is told again.
+    const reminder = setInterval(dismiss, 2 * SLIDE.duration);
+    return () => clearInterval(reminder);
   }, [open]);
 
   return (
