@@ -77,15 +77,13 @@ export function createStaff(deps: Foundation<SecretSettings>) {
     const [token, now] = [randomToken(), clock.now()];
     await database.transaction(async (tx) => {
       await tx.orm.delete(staffSessions).where(lt(staffSessions.createdAt, ago(SHIFT_MS)));
-      await tx.orm
-        .insert(staffSessions)
-        .values({
-          id: randomUUID(),
-          staffId,
-          tokenDigest: tokenDigest(token),
-          createdAt: now,
-          lastSeenAt: now,
-        });
+      await tx.orm.insert(staffSessions).values({
+        id: randomUUID(),
+        staffId,
+        tokenDigest: tokenDigest(token),
+        createdAt: now,
+        lastSeenAt: now,
+      });
       await record(tx, { staffId, action: 'staff.sign_in' });
     });
     return token;
