@@ -40,13 +40,10 @@ export interface Eligibility extends Feature {
   setIntakePaused(tx: Tx, assetClasses: readonly AssetClass[], paused: boolean): Promise<void>;
 }
 
-const isBarred = ({ suspended, deletionRequestedAt }: Standing) =>
-  suspended || deletionRequestedAt !== null;
-
 export const investorIn = (standing: Standing, assetClass: AssetClass): Investor => ({
   kycStatus: standing.kycStatus,
   atsStatus: standing.atsStatus,
-  suspended: isBarred(standing),
+  suspended: standing.suspended,
   riskLevel: standing.riskLevel,
   riskScoredAt: standing.riskScoredAt,
   disclosureAcked: standing.acked.has(assetClass),
@@ -107,7 +104,7 @@ export function createEligibility(deps: EligibilityDeps): Eligibility {
     standingOf,
     async requireGate(session, userId) {
       const standing = await standingOf(session, userId);
-      const refusal = checkGate({ ...standing, suspended: isBarred(standing) });
+      const refusal = checkGate(standing);
       if (refusal) throw refusalError(refusal);
       return standing;
     },
