@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { startStandin } from '@sft/cli/testing';
-import { afterAll, afterEach, expect, test } from 'vitest';
+import { afterAll, afterEach, expect, test, vi } from 'vitest';
 
 const standin = await startStandin();
 const { sandbox, simulator, backend } = standin;
@@ -113,15 +113,90 @@ test.each(['unreachable', 'lose_answer'])(
   },
 );
 
-test('a withdrawal that the operator gave up is still booked if the bank pays it', async () => {
+const resolve = ({ id }, status) => backend.cash.resolve(id, status, async () => {});
+
+/** The bank refuses the next request, but its answer is lost and its callback goes by `mode`. */
+function refuseUnheard(mode) {
+  bank.setMode('refuse');
+  bank.setCallbackMode(mode);
+  const send = backend.bank.requestTransfer;
+  vi.spyOn(backend.bank, 'requestTransfer').mockImplementationOnce(async (id, request) => ({
+    ...(await send(id, request)),
+    status: 'processing',
+  }));
+}
+
+test.each(['normal', 'missing'])(
+  'a withdrawal that the operator gave up is still booked if the bank pays it, with a %s callback',
+  async (mode) => {
+    const customer = await newCustomer();
+    bank.setMode('slow');
+    bank.setCallbackMode(mode);
+    const withdrawal = await customer.transfer('withdraw', '1000');
+    await standin.settle();
+    await resolve(withdrawal, 'failed');
+    await wait(31);
+    expect((await customer.api.getCash()).THB).toMatchObject({
+      available: '10000.00',
+      heldForTransfers: '0.00',
+    });
+    bank.setMode('normal');
+    if (mode === 'missing') await wait(3600);
+    await expect.poll(customer.baht).toBe('9000.00 + 0.00');
+  },
+);
+
+test.each([
+  ['deposit', '13600.00', '0.00'],
+  ['withdraw', '6400.00', '0.00'],
+  ['convert', '6400.00', '100.00'],
+])('a %s resolved as done is undone when the bank says that it failed', async (kind, thb, usd) => {
   const customer = await newCustomer();
-  bank.setMode('slow');
-  const { id } = await customer.transfer('withdraw', '1000');
+  const cash = async () => Object.values(await customer.api.getCash()).map((c) => c.available);
+  const quote = await customer.api.quoteConversion({ body: { currency: 'THB', amount: '3600' } });
+  refuseUnheard('missing');
+  const transfer = await (kind === 'convert'
+    ? customer.convert(quote)
+    : customer.transfer(kind, '3600'));
   await standin.settle();
-  await backend.cash.resolve(id, 'failed', async () => {});
-  expect(await customer.baht()).toBe('10000.00 + 0.00');
+  await resolve(transfer, 'done');
+  expect(await cash()).toEqual([thb, usd]);
+
+  await wait(31);
+  expect(await customer.statusOf(transfer)).toBe('failed');
+  expect(await cash()).toEqual(['10000.00', '0.00']);
+  await expect(resolve(transfer, 'done')).rejects.toMatchObject({ code: 'transfer_finished' });
+});
+
+test('an undone deposit that was already withdrawn is owed, and the audit reports it', async () => {
+  const customer = await newCustomer({ cashThb: '0' });
+  refuseUnheard('late');
+  const deposit = await customer.transfer('deposit', '500');
+  await standin.settle();
+  await resolve(deposit, 'done');
   bank.setMode('normal');
-  await expect.poll(customer.baht).toBe('9000.00 + 0.00');
+  await customer.transfer('withdraw', '500');
+  await expect.poll(customer.baht).toBe('0.00 + 0.00');
+
+  bank.setCallbackMode('normal');
+  await bank.callbacksDelivered();
+  expect((await sandbox.getAudit()).violations).toMatchObject([
+    { rule: 'owed', userId: customer.userId },
+  ]);
+  await customer.transfer('deposit', '500');
+  await standin.settle();
+});
+
+test('a transfer that never reached the bank stays as the operator resolved it', async () => {
+  const customer = await newCustomer();
+  bank.setMode('unreachable');
+  const withdrawal = await customer.transfer('withdraw', '1000');
+  await standin.settle();
+  await resolve(withdrawal, 'failed');
+  bank.setMode('normal');
+  await wait(31);
+  expect(bank.findTransfer(withdrawal.id)).toBeUndefined();
+  expect(await customer.baht()).toBe('10000.00 + 0.00');
 });
 
 test('a quote converts once, at its rate, and not after it expires; "all" leaves nothing', async () => {

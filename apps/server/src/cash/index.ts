@@ -57,7 +57,7 @@ export function createCash(deps: CashDeps): Cash {
       const transfer = await findTransfer(database, id);
       if (!transfer) throw new ApiError(404, 'not_found');
       const reason = status === 'failed' ? 'refused' : null;
-      const ended = await settling.book(transfer, { status, reason }, record);
+      const ended = await settling.resolve(transfer, { status, reason }, record);
       if (!ended) throw new ApiError(409, 'transfer_finished');
       return present(ended);
     },

@@ -1,6 +1,6 @@
 import type { CashCurrency, Transfer } from '@sft/contract';
 import { dec } from '@sft/domain';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import type { Session } from '../database';
 import { ApiError } from '../http';
 import { transfers, type TransferRow } from './schema';
@@ -22,7 +22,9 @@ export const readLiveTransfers = (session: Session, userId: string) =>
   session.orm
     .select()
     .from(transfers)
-    .where(and(eq(transfers.userId, userId), isNotNull(transfers.dueAt)));
+    .where(
+      and(eq(transfers.userId, userId), isNotNull(transfers.dueAt), isNull(transfers.finishedAt)),
+    );
 
 export function present(row: TransferRow): Transfer {
   const { id, userId, direction, currency, status, failureReason, proceeds, rateThb } = row;

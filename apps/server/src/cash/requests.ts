@@ -11,9 +11,10 @@ import { fingerprintOf, type KeyedRequest } from '../keys';
 import { mainAccount } from '../ledger';
 import { readCash, requireWithdrawable } from './balances';
 import type { CashDeps } from './deps';
+import { causeOf } from './posting';
 import { otherCurrency, readOwnTransfer } from './records';
 import { conversionQuotes, transfers, type TransferRow } from './schema';
-import { ASK_AGAIN_MS, causeOf } from './settling';
+import { ASK_AGAIN_MS } from './settling';
 
 interface Caller {
   userId: string;

@@ -19,7 +19,7 @@ export const transfers = pgTable(
     bankRef: text('bank_ref').notNull(),
     proceeds: numeric('proceeds'),
     rateThb: numeric('rate_thb'),
-    /** When to ask the bank again. Null once it has finished. */
+    /** When to ask the bank again. Null once the bank has had its last word, which `resolve` is not. */
     dueAt: instant('due_at'),
     createdAt: instant('created_at').notNull(),
     finishedAt: instant('finished_at'),
