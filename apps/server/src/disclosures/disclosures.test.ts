@@ -43,7 +43,8 @@ it("asks again for a text that the operator has replaced, and shows the operator
   await expect(
     api.ackDisclosure({ body: { topic: 'crypto', version: '2027-01' } }),
   ).rejects.toMatchObject({ code: 'disclosure_outdated' });
-  await api.ackDisclosure({ body: { topic: 'crypto', version: 'v2' } });
+  const ack = await api.ackDisclosure({ body: { topic: 'crypto', version: 'v2' } });
+  expect(ack).toMatchObject({ userId, assetClass: 'crypto', version: 'v2' });
   expect(await acked()).toContain('crypto');
 });
 

@@ -1,4 +1,5 @@
 import { DISCLOSURE_TOPICS, routes, type DisclosureTopic } from '@sft/contract';
+import { ASSET_CLASSES } from '@sft/domain';
 import { eq } from 'drizzle-orm';
 import type { Session, Tx } from '../database';
 import type { Feature, Foundation } from '../foundation';
@@ -81,7 +82,9 @@ export function createDisclosures({
       api.serve(routes.ackDisclosure, async ({ userId, body: { topic, version } }) => {
         if (version !== texts[topic].version) throw new ApiError(409, 'disclosure_outdated');
         await acknowledge(database, userId, [topic]);
-        return { topic, version, ackedAt: (await ackTimesOf(userId)).get(topic)! };
+        const assetClass = ASSET_CLASSES.find((each) => each === topic) ?? null;
+        const ackedAt = (await ackTimesOf(userId)).get(topic)!;
+        return { userId, topic, assetClass, version, ackedAt };
       });
     },
   };

@@ -174,7 +174,7 @@ describe('the review', () => {
     expect(await api.getKyc()).toMatchObject({
       status: 'rejected',
       draft,
-      submissions: [{ reviewerNote: 'The card is blurred' }],
+      submissions: [{ id: expect.any(String), userId, reviewerNote: 'The card is blurred' }],
     });
 
     await upload(api, samplePhotos().idCard);

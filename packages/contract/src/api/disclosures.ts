@@ -1,7 +1,7 @@
 import { ASSET_CLASSES } from '@sft/domain';
 import { z } from 'zod';
 import { defineRoute } from '../route';
-import { instantSchema } from '../values';
+import { assetClassSchema, idSchema, instantSchema } from '../values';
 
 /** An applicant consents to these two; each asset class is acknowledged before its first trade. */
 export const CONSENT_TOPICS = ['terms', 'privacy'] as const;
@@ -33,7 +33,10 @@ export const operatorSchema = z.object({
 });
 
 export const disclosureAckSchema = z.object({
+  userId: idSchema,
   topic: disclosureTopicSchema,
+  /** The topic, unless it is the terms or the privacy notice. */
+  assetClass: assetClassSchema.nullable(),
   version: z.string(),
   ackedAt: instantSchema,
 });

@@ -1,7 +1,7 @@
 import { ageOn, SUITABILITY_QUESTION_COUNT, type Day } from '@sft/domain';
 import { z } from 'zod';
 import { defineRoute } from '../route';
-import { instantSchema, refuseInput } from '../values';
+import { idSchema, instantSchema, refuseInput } from '../values';
 import { bankLinkSchema, kycStatusSchema } from './auth';
 import {
   answerSchema,
@@ -76,6 +76,8 @@ export const kycDraftSchema = z.object({
 });
 
 export const kycSubmissionSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
   kind: caseKindSchema,
   status: caseStatusSchema,
   reviewerNote: z.string().nullable(),
