@@ -106,10 +106,28 @@ export async function setAppState(state: AppStateStatus) {
   await act(async () => phone.onAppState.forEach((listener) => listener(state)));
 }
 
+/** `wake` is what brings the app back, if not its icon. It comes before the app is active. */
+export async function spendInBackground(minutes: number, wake?: () => void) {
+  await setAppState('background');
+  const leftAt = Number(await AsyncStorage.getItem('last-active'));
+  await AsyncStorage.setItem('last-active', String(leftAt - minutes * 60_000));
+  wake?.();
+  await setAppState('active');
+}
+
 export function tapNotification(content: (typeof phone.tray)[number]) {
-  act(() =>
-    phone.onTrayTap.forEach((listener) => listener({ notification: { request: { content } } })),
-  );
+  const tap = (phone.trayTap = { notification: { request: { content } } });
+  act(() => phone.onTrayTap.forEach((listener) => listener(tap)));
+}
+
+/** Opens a link while the app is running. */
+export function openLink(path: string) {
+  act(() => phone.onLink.forEach((listener) => listener({ url: `tonkla://${path}` })));
+}
+
+/** Android's back button: the latest listener is asked first, until one uses the press. */
+export async function pressBackButton() {
+  await act(async () => void [...phone.onBackButton].reverse().some((listener) => listener()));
 }
 
 export const waitForStream = () =>

@@ -12,7 +12,7 @@ const mockListen = (listeners, listener) => {
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),
-  useReducedMotion: () => false,
+  useReducedMotion: () => mockPhone.reducedMotion,
 }));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -55,7 +55,12 @@ jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: 
 jest.mock('expo-screen-capture', () => ({ preventScreenCaptureAsync: jest.fn() }));
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn() }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
-jest.mock('jail-monkey', () => ({ isJailBroken: () => mockPhone.rooted }));
+jest.mock('jail-monkey', () => ({
+  isJailBroken() {
+    mockPhone.rootChecks++;
+    return mockPhone.rooted;
+  },
+}));
 
 jest.mock('expo-haptics', () => ({
   ImpactFeedbackStyle: { Light: 'light', Medium: 'medium' },
@@ -114,8 +119,8 @@ jest.mock('expo-notifications', () => {
     requestPermissionsAsync: permission,
     scheduleNotificationAsync: async ({ content }) => mockPhone.tray.push(content),
     dismissAllNotificationsAsync: async () => void mockPhone.tray.splice(0),
-    getLastNotificationResponse: () => null,
-    clearLastNotificationResponse: jest.fn(),
+    getLastNotificationResponse: () => mockPhone.trayTap,
+    clearLastNotificationResponse: () => void (mockPhone.trayTap = null),
     addNotificationResponseReceivedListener: (listener) =>
       mockListen(mockPhone.onTrayTap, listener),
   };
@@ -150,7 +155,9 @@ timeoutManager.setTimeoutProvider({
 });
 
 beforeEach(() => {
-  const { AppState } = require('react-native');
+  const { AppState, BackHandler, Linking } = require('react-native');
   AppState.currentState = 'active';
   AppState.addEventListener = (_event, listener) => mockListen(mockPhone.onAppState, listener);
+  Linking.addEventListener = (_event, listener) => mockListen(mockPhone.onLink, listener);
+  BackHandler.addEventListener = (_event, listener) => mockListen(mockPhone.onBackButton, listener);
 });

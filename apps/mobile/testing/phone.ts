@@ -13,6 +13,12 @@ function freshPhone() {
     secureStore: new Map<string, string>(),
     /** What the app has put in the notification tray. */
     tray: [] as { title: string; body: string; data: unknown }[],
+    /** The latest tap in the tray, which the system keeps until the app clears it. */
+    trayTap: null as unknown,
+    rootChecks: 0,
+    reducedMotion: false,
+    onLink: new Set<Listener<{ url: string }>>(),
+    onBackButton: new Set<() => boolean>(),
     onConnection: new Set<Listener<{ isConnected: boolean }>>(),
     onAppState: new Set<Listener<AppStateStatus>>(),
     onTrayTap: new Set<Listener<unknown>>(),

@@ -1,8 +1,26 @@
 import type { Notification } from '@sft/contract';
-import type { PushChannel, PushMessage } from './interfaces';
+import { useConnection } from '@/stores/connection';
+import { isSessionChecked } from '@/stores/session';
+import type { PushChannel, PushMessage, Tray } from './interfaces';
 import { tray } from './tray';
 
 type Source = (listener: (notification: Notification) => void) => () => void;
+
+/** A tap that wakes the app stays with the system until the session has been checked, or begun anew. */
+const watchTapsInForeground: Tray['watchTaps'] = (listener) => {
+  let stopWatching: (() => void) | undefined;
+  function follow() {
+    if (isSessionChecked()) return void (stopWatching ??= tray.watchTaps(listener));
+    stopWatching?.();
+    stopWatching = undefined;
+  }
+  follow();
+  const unsubscribe = useConnection.subscribe(follow);
+  return () => {
+    unsubscribe();
+    stopWatching?.();
+  };
+};
 
 /** Push without a vendor: what the running app hears from the backend is raised as a local notification. */
 export function createLocalPushChannel(listen: Source, channelName: string): PushChannel {
@@ -19,7 +37,7 @@ export function createLocalPushChannel(listen: Source, channelName: string): Pus
     register() {
       stops = [
         listen((notification) => void receive(notification)),
-        tray.watchTaps((tap) => deliver({ kind: 'opened', ...tap })),
+        watchTapsInForeground((tap) => deliver({ kind: 'opened', ...tap })),
       ];
       return tray.prepare(channelName);
     },

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createDrawerNavigator } from '@react-navigation/drawer';
-import { useEffect } from 'react';
+import { Fragment, useEffect } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { connectStream } from '@/api/stream';
 import { useT } from '@/i18n';
 import { ExploreScreen } from '@/screens/explore/ExploreScreen';
@@ -12,8 +13,10 @@ import { useLanguageSync } from '@/shell/use-language-sync';
 import { usePalette } from '@/theme';
 import { DrawerMenu } from './DrawerMenu';
 import type { DrawerParams, TabParams } from './params';
+import { StillDrawer } from './StillDrawer';
 import { TabBar } from './TabBar';
 import { useOnboardingGate } from './use-onboarding-gate';
+import { useFollowWaitingLink } from './waiting-link';
 
 const Drawer = createDrawerNavigator<DrawerParams>();
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -38,17 +41,25 @@ function TabNavigator() {
 export function MainNavigator() {
   const t = useT();
   const palette = usePalette();
+  const still = useReducedMotion();
+  const Panel = still ? StillDrawer : Fragment;
   useEffect(() => connectStream(), []);
+  useFollowWaitingLink();
   useOnboardingGate();
   useLanguageSync();
   usePush();
   return (
     <Drawer.Navigator
-      drawerContent={(props) => <DrawerMenu close={() => props.navigation.closeDrawer()} />}
+      drawerContent={(props) => (
+        <Panel>
+          <DrawerMenu close={() => props.navigation.closeDrawer()} />
+        </Panel>
+      )}
       screenOptions={{
         headerShown: false,
         drawerType: 'front',
-        drawerStyle: { width: 304, backgroundColor: palette.raised },
+        drawerStyle: { width: 304, backgroundColor: still ? 'transparent' : palette.raised },
+        swipeEnabled: !still,
         overlayAccessibilityLabel: t('navigation.closeMenu'),
       }}
     >

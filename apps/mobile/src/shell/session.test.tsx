@@ -10,6 +10,7 @@ import {
   pressKeys,
   setAirplaneMode,
   setAppState,
+  spendInBackground,
   standin,
   typeInto,
   waitUntilSaved,
@@ -17,13 +18,6 @@ import {
 
 const SESSION_ENDED = 'Your session has ended. Please sign in again.';
 const total = () => screen.findByTestId('portfolio-total');
-
-async function spendInBackground(minutes: number) {
-  await setAppState('background');
-  const leftAt = Number(await AsyncStorage.getItem('last-active'));
-  await AsyncStorage.setItem('last-active', String(leftAt - minutes * 60_000));
-  await setAppState('active');
-}
 
 test('a code signs in after a mistyped number and a wrong code, and survives a relaunch', async () => {
   const { phone: number } = await standin.newInvestor();
@@ -58,6 +52,13 @@ test('balances are covered while away, and 15 minutes away end the session', asy
   await spendInBackground(15);
   expect(await screen.findByText(SESSION_ENDED)).toBeOnTheScreen();
   expect(phone.secureStore.has('session')).toBe(false);
+});
+
+test('setting the clock back does not keep a session alive', async () => {
+  await launchAs(await standin.newInvestor());
+  await total();
+  await spendInBackground(-60);
+  expect(await screen.findByText(SESSION_ENDED)).toBeOnTheScreen();
 });
 
 test('offline, the PIN opens the saved portfolio of an ended session, until five misses', async () => {

@@ -29,5 +29,9 @@ export const readLastUserId = () => AsyncStorage.getItem(LAST_USER);
 
 export const markActive = () => AsyncStorage.setItem(LAST_ACTIVE, String(Date.now()));
 
-/** With no mark, as after a reinstall that iOS's keychain outlived, the app has been idle for ever. */
-export const readIdleMs = async () => Date.now() - Number(await AsyncStorage.getItem(LAST_ACTIVE));
+/**
+ * With no mark, as after a reinstall that iOS's keychain outlived, the app has been idle for ever.
+ * A clock that was set back counts as time away too.
+ */
+export const readIdleMs = async () =>
+  Math.abs(Date.now() - Number(await AsyncStorage.getItem(LAST_ACTIVE)));

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { useConnection } from './connection';
 
 export type SessionState =
   /** `ended` is set when the user did not choose to leave. */
@@ -12,6 +13,10 @@ export function currentToken(): string | null {
   const session = useSession.getState();
   return session.status === 'signed-in' ? session.token : null;
 }
+
+/** Someone is signed in, and their time away has been checked since the app came to the front. */
+export const isSessionChecked = (): boolean =>
+  currentToken() !== null && useConnection.getState().foreground;
 
 export const useUserId = (): string | null =>
   useSession((session) => (session.status === 'signed-in' ? session.userId : null));
