@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import './global.css';
+import './web.css';
 import { App } from './src/App';
 
 registerRootComponent(App);

@@ -1,5 +1,6 @@
 // What the app needs of a phone. Where a browser differs, the module has a `.web.ts` twin.
 import type { Notification, NotificationSubject } from '@sft/contract';
+import type { HostInstance } from 'react-native';
 
 export interface SecureStorage {
   get(name: string): Promise<string | null>;
@@ -26,6 +27,14 @@ export interface RootCheck {
 export interface AppSwitcher {
   /** Keeps the system from picturing the app, where drawing a cover is not enough. */
   hidePreview(): Promise<void>;
+}
+
+export interface ScreenReader {
+  announce(text: string): void;
+  /** Takes the reader to a view, and in a browser the keyboard too. */
+  moveTo(view: HostInstance): void;
+  /** Returns a function that goes back to where the reader is now. */
+  markPlace(): () => void;
 }
 
 export interface Connectivity {

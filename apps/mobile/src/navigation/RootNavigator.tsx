@@ -3,6 +3,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { UnsettledRequests } from '@/components/confirmation';
+import { BeneathSheets } from '@/components/ui';
 import { useT } from '@/i18n';
 import { useUserId } from '@/stores/session';
 import { usePalette, useScheme } from '@/theme';
@@ -32,22 +33,24 @@ export function RootNavigator() {
       documentTitle={{ formatter: () => t('ui.appName') }}
     >
       <BottomSheetModalProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {/* The key closes every screen when the session starts or ends. */}
-          <Stack.Group navigationKey={signedIn ? 'signed-in' : 'signed-out'}>
-            {signedIn && <Stack.Screen name="Main" component={MainNavigator} />}
-            {allowed.map(([name, { component, enter }]) => (
-              <Stack.Screen
-                key={name}
-                name={name}
-                component={component}
-                options={{
-                  animation: reducedMotion ? 'fade' : enter ? 'slide_from_bottom' : 'default',
-                }}
-              />
-            ))}
-          </Stack.Group>
-        </Stack.Navigator>
+        <BeneathSheets>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            {/* The key closes every screen when the session starts or ends. */}
+            <Stack.Group navigationKey={signedIn ? 'signed-in' : 'signed-out'}>
+              {signedIn && <Stack.Screen name="Main" component={MainNavigator} />}
+              {allowed.map(([name, { component, enter }]) => (
+                <Stack.Screen
+                  key={name}
+                  name={name}
+                  component={component}
+                  options={{
+                    animation: reducedMotion ? 'fade' : enter ? 'slide_from_bottom' : 'default',
+                  }}
+                />
+              ))}
+            </Stack.Group>
+          </Stack.Navigator>
+        </BeneathSheets>
         {signedIn && <UnsettledRequests />}
       </BottomSheetModalProvider>
     </NavigationContainer>

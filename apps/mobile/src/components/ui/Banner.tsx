@@ -9,6 +9,7 @@ import { Icon, type IconGlyph } from './Icon';
 import { statusTones, type StatusTone } from './status-tones';
 import { Tap } from './Tap';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 export interface Action {
   label: string;
@@ -36,6 +37,8 @@ interface BannerProps {
 export function Banner(props: BannerProps) {
   const { tone = 'neutral', title, message, icon = icons[tone], action, className, testID } = props;
   const { fill, ink } = statusTones[tone];
+  const isWarning = tone === 'loss' || tone === 'caution';
+  useAnnouncement(isWarning ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <View
       role={tone === 'loss' ? 'alert' : 'status'}

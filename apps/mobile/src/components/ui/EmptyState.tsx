@@ -3,6 +3,7 @@ import { useFailureText, useT } from '@/i18n';
 import { Button, type ButtonProps } from './Button';
 import { Drawing, type DrawingName } from './Drawing';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 interface EmptyStateProps {
   drawing: DrawingName;
@@ -38,12 +39,16 @@ export function EmptyState({ drawing, title, message, action, secondaryAction }:
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
   const t = useT();
+  const [title, message] = [t('ui.loadFailed'), useFailureText()(error)];
+  useAnnouncement(`${title}. ${message}`);
   return (
-    <EmptyState
-      drawing="problem"
-      title={t('ui.loadFailed')}
-      message={useFailureText()(error)}
-      action={{ label: t('ui.retry'), onPress: () => void onRetry() }}
-    />
+    <View aria-live="polite">
+      <EmptyState
+        drawing="problem"
+        title={title}
+        message={message}
+        action={{ label: t('ui.retry'), onPress: () => void onRetry() }}
+      />
+    </View>
   );
 }

@@ -2,8 +2,10 @@ import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 export function FieldError({ message }: { message: string | null | undefined }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <View accessible role="alert" aria-live="assertive" className="flex-row gap-1.5">

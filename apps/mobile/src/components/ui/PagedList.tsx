@@ -5,6 +5,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFailureText, useT } from '@/i18n';
 import { Banner } from './Banner';
+import { useFailedRefresh } from './FailedRefresh';
 import { Loaded } from './Loaded';
 import { SkeletonRows } from './Skeleton';
 import { useBottomClearance } from './use-bottom-clearance';
@@ -58,6 +59,7 @@ export function PagedList<Item>({ query, empty, ...list }: PagedListProps<Item>)
   const t = useT();
   const failureText = useFailureText();
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  useFailedRefresh(query.isRefetchError && query.error, query.refetch);
   const loadMore = () => void query.fetchNextPage({ cancelRefetch: false });
   return (
     <List

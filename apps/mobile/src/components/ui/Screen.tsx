@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useState, type ReactNode } from 'react';
+import { Platform, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeScope, useScheme } from '@/theme';
+import { FailedRefreshNotice } from './FailedRefresh';
 import { useBottomClearance } from './use-bottom-clearance';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
@@ -25,7 +26,10 @@ interface ScreenProps {
   children?: ReactNode;
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, grow: { flexGrow: 1 } });
+/** For the rest of the field, and its error. */
+const ROOM_UNDER_CARET = 64;
+
+const styles = StyleSheet.create({ grow: { flexGrow: 1 } });
 
 export function Screen({ dark, ...props }: ScreenProps) {
   const appScheme = useScheme();
@@ -44,35 +48,47 @@ function Frame(props: ScreenProps) {
   const insets = useSafeAreaInsets();
   const clearance = useBottomClearance(inTabs);
   const refreshControl = usePullToRefresh(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
-    <View className="flex-1 bg-page" testID={props.testID}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        // The keyboard covers the home bar, so the room left for it is given back.
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.fill, { paddingTop: insets.top }]}
-      >
-        {header}
+    <View className="flex-1 bg-page" style={{ paddingTop: insets.top }} testID={props.testID}>
+      {header}
+      <FailedRefreshNotice>
         {scroll ? (
-          <ScrollView
-            // A page of text alone must be scrollable from a keyboard.
-            tabIndex={Platform.OS === 'web' ? 0 : undefined}
-            keyboardShouldPersistTaps="handled"
-            showsVerticalScrollIndicator={false}
+          <PageScroll
+            bottomOffset={(footer ? footerHeight - insets.bottom : 0) + ROOM_UNDER_CARET}
             refreshControl={refreshControl}
             contentContainerStyle={[styles.grow, { paddingBottom: footer ? 16 : clearance }]}
           >
             <View className={clsx('grow gap-4 pt-2', padded && 'px-gutter')}>{children}</View>
-          </ScrollView>
+          </PageScroll>
         ) : (
           <View className={clsx('flex-1', padded && 'px-gutter')}>{children}</View>
         )}
-        {footer ? (
-          <View className="gap-2 px-gutter pt-2" style={{ paddingBottom: insets.bottom + 12 }}>
+      </FailedRefreshNotice>
+      {footer ? (
+        // The keyboard covers the home bar, so the room left for it is given back.
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            className="gap-2 bg-page px-gutter pt-2"
+            style={{ paddingBottom: insets.bottom + 12 }}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
             {footer}
           </View>
-        ) : null}
-      </KeyboardAvoidingView>
+        </KeyboardStickyView>
+      ) : null}
     </View>
   );
+}
+
+/** Brings the field that is being typed in out from under the keyboard, as a browser does by itself. */
+function PageScroll({ bottomOffset, ...rest }: ScrollViewProps & { bottomOffset: number }) {
+  const props = {
+    ...rest,
+    keyboardShouldPersistTaps: 'handled',
+    showsVerticalScrollIndicator: false,
+  } as const;
+  // A page of text alone must be scrollable from a computer's keyboard.
+  if (Platform.OS === 'web') return <ScrollView tabIndex={0} {...props} />;
+  return <KeyboardAwareScrollView bottomOffset={bottomOffset} {...props} />;
 }

@@ -9,15 +9,18 @@ import { NavigationContext, NavigationRouteContext } from '@react-navigation/nat
 import { durationsMs, radii } from '@sft/tokens';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { use, useEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View, type Text as NativeText } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { haptics } from '@/device/haptics';
+import { screenReader } from '@/device/screen-reader';
 import { useT } from '@/i18n';
 import { useOnScreen } from '@/shell/use-on-screen';
 import { ThemeScope, usePalette, useScheme } from '@/theme';
 import { IconButton } from './IconButton';
+import { Coverable, useTopSheet } from './open-sheets';
 import { InSheetContext } from './SheetAwareInput';
 import { Text } from './Text';
-import { useBackKey } from './use-back-key';
+import { useBackPress } from './use-back-key';
 
 export interface SheetProps {
   open: boolean;
@@ -49,7 +52,6 @@ export function Sheet(props: SheetProps) {
   const open = useOnScreen() && props.open;
   const [showing, setShowing] = useState(open);
   if (open && !showing) setShowing(true);
-  useBackKey(open, props.onClose);
   if (!showing) return null;
   return <PresentedSheet {...props} open={open} onGone={() => setShowing(false)} />;
 }
@@ -58,13 +60,21 @@ function PresentedSheet(props: SheetProps & { onGone: () => void }) {
   const { open, onClose, onGone, title, footer, children } = props;
   const t = useT();
   const modal = useRef<BottomSheetModal>(null);
+  const heading = useRef<NativeText>(null);
   const closedByOwner = useRef(false);
   const navigation = use(NavigationContext);
   const route = use(NavigationRouteContext);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const onTop = useTopSheet(open);
+
+  useBackPress(onTop, () => {
+    onClose();
+    return true;
+  });
 
   useEffect(() => {
+    haptics.tap();
     Keyboard.dismiss();
     modal.current?.present();
   }, []);
@@ -98,6 +108,7 @@ function PresentedSheet(props: SheetProps & { onGone: () => void }) {
         borderTopRightRadius: radii.sheet,
       }}
       handleComponent={Grip}
+      onChange={(index) => index === 0 && heading.current && screenReader.moveTo(heading.current)}
       onDismiss={() => {
         if (!closedByOwner.current) onClose();
         onGone();
@@ -106,7 +117,8 @@ function PresentedSheet(props: SheetProps & { onGone: () => void }) {
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <ThemeScope scheme={useScheme()} className="px-5 pt-2">
           <InSheetContext value>
-            <View
+            <Coverable
+              covered={open && !onTop}
               role="dialog"
               aria-modal
               aria-label={title}
@@ -115,7 +127,7 @@ function PresentedSheet(props: SheetProps & { onGone: () => void }) {
               style={{ paddingBottom: insets.bottom + 20 }}
             >
               <View className="flex-row items-center gap-item">
-                <Text variant="sheet-title" className="flex-1">
+                <Text ref={heading} variant="sheet-title" className="flex-1">
                   {title}
                 </Text>
                 <IconButton icon={XIcon} label={t('ui.close')} onPress={onClose} />
@@ -126,7 +138,7 @@ function PresentedSheet(props: SheetProps & { onGone: () => void }) {
                   {footer ? <View className="gap-2 pt-2">{footer}</View> : null}
                 </NavigationRouteContext>
               </NavigationContext>
-            </View>
+            </Coverable>
           </InSheetContext>
         </ThemeScope>
       </BottomSheetScrollView>

@@ -1,5 +1,7 @@
 import { clsx } from 'clsx';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { Ref } from 'react';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useAnnouncement } from './use-announcement';
 
 const variants = {
   title: 'font-body-strong text-title',
@@ -30,12 +32,20 @@ export type Tone = keyof typeof toneClasses;
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
   tone?: Tone;
+  ref?: Ref<NativeText>;
+}
+
+/** React Native reads `aria-live` on a view, and ignores it on text. */
+function LiveText(props: NativeTextProps) {
+  useAnnouncement(typeof props.children === 'string' ? props.children : undefined);
+  return <NativeText accessibilityLiveRegion="polite" {...props} />;
 }
 
 export function Text({ variant = 'prose', tone = 'ink', className, ...rest }: TextProps) {
   const isTitle = variant === 'title' || variant === 'sheet-title';
+  const Words = rest['aria-live'] && Platform.OS !== 'web' ? LiveText : NativeText;
   return (
-    <NativeText
+    <Words
       role={isTitle ? 'heading' : undefined}
       maxFontSizeMultiplier={isTitle ? 1.3 : 2}
       className={clsx(variants[variant], toneClasses[tone], className)}

@@ -3,10 +3,11 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { screenReader } from '@/device/screen-reader';
 import { ThemeScope } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -17,13 +18,13 @@ const kinds = {
   info: { icon: InfoIcon, tone: 'link' },
 } as const;
 
-const SHOWN_MS = 4000;
+const SHOWN_MS = { success: 4000, info: 4000, error: 8000 };
 
 const useToast = create<{ toast?: { text: string; kind: keyof typeof kinds } }>(() => ({}));
 
 export function showToast(text: string, kind: keyof typeof kinds = 'info'): void {
   useToast.setState({ toast: { text, kind } });
-  if (Platform.OS !== 'web') AccessibilityInfo.announceForAccessibility(text);
+  screenReader.announce(text);
 }
 
 const styles = StyleSheet.create({
@@ -36,7 +37,7 @@ export function ToastHost() {
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(() => useToast.setState({ toast: undefined }), SHOWN_MS);
+    const timer = setTimeout(() => useToast.setState({ toast: undefined }), SHOWN_MS[toast.kind]);
     return () => clearTimeout(timer);
   }, [toast]);
 

@@ -1,0 +1,40 @@
+// The sheet library only draws over the app. A screen reader or a keyboard could still reach
+// what lies beneath, so that is shut off here.
+import { useEffect, useId } from 'react';
+import { Platform, View, type ViewProps } from 'react-native';
+import { create } from 'zustand';
+import { screenReader } from '@/device/screen-reader';
+
+/** The lowest comes first. */
+const useOpenSheets = create<{ ids: string[] }>(() => ({ ids: [] }));
+
+export const isSheetOpen = (): boolean => useOpenSheets.getState().ids.length > 0;
+
+/** Counts a sheet among the open ones, and says whether it is the topmost. */
+export function useTopSheet(open: boolean): boolean {
+  const id = useId();
+  useEffect(() => {
+    if (!open) return;
+    const returnToOpener = screenReader.markPlace();
+    useOpenSheets.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => {
+      useOpenSheets.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+      returnToOpener();
+    };
+  }, [id, open]);
+  return useOpenSheets(({ ids }) => ids.at(-1) === id);
+}
+
+export function Coverable({ covered, ...rest }: ViewProps & { covered: boolean }) {
+  const forBrowser = Platform.OS === 'web' && { inert: covered };
+  // Without `collapsable`, a phone would move every child to a new parent when this is covered.
+  return <View collapsable={false} aria-hidden={covered} {...forBrowser} {...rest} />;
+}
+
+export function BeneathSheets({ children }: Pick<ViewProps, 'children'>) {
+  return (
+    <Coverable covered={useOpenSheets(({ ids }) => ids.length > 0)} className="flex-1">
+      {children}
+    </Coverable>
+  );
+}
