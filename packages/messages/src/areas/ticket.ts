@@ -1,7 +1,7 @@
 import type { Area } from '../wording';
 
 export const ticket = {
-  size_lots: { en: 'Shares, in lots of {{lot}}', th: 'จำนวนหุ้น (ทวีคูณของ {{lot}})' },
+  size_lots: { en: 'Shares, in lots of {{lot}}', th: 'จำนวนหุ้น (ล็อตละ {{lot}})' },
   size_shares: { en: 'Shares', th: 'จำนวนหุ้น' },
   size_coins: { en: 'Quantity of {{symbol}}', th: 'จำนวน {{symbol}}' },
   size_amount: { en: 'Amount', th: 'จำนวนเงิน' },
@@ -29,7 +29,7 @@ export const ticket = {
   regulatoryFee: { en: 'Regulatory fee, with VAT', th: 'ค่าธรรมเนียมตลาดฯ รวม VAT' },
   total_buy: { en: 'Estimated cost', th: 'ยอดชำระโดยประมาณ' },
   total_sell: { en: 'Estimated proceeds', th: 'ยอดรับโดยประมาณ' },
-  totalThb: { en: 'Total in baht, indicative', th: 'ยอดรวมเป็นเงินบาทโดยประมาณ' },
+  totalThb: { en: 'Total in baht, indicative', th: 'เป็นเงินบาทโดยประมาณ' },
   hold: { en: 'Held until it fills', th: 'เงินที่กันไว้จนกว่าจะจับคู่' },
   units: { en: 'Units at the last NAV', th: 'จำนวนหน่วยตาม NAV ล่าสุด' },
   navDate: { en: 'NAV date', th: 'วันที่ใช้ NAV' },
@@ -38,8 +38,12 @@ export const ticket = {
   retake: { en: 'Retake the test', th: 'ทำแบบประเมินใหม่' },
   seeRiskProfile: { en: 'See your risk level', th: 'ดูระดับความเสี่ยงของคุณ' },
   seeCash: { en: 'See your cash', th: 'ดูยอดเงินสด' },
-  useLimit: { en: 'Use a limit of {{price}} instead', th: 'เปลี่ยนเป็นระบุราคา {{price}}' },
-  convert: { en: 'Convert baht to dollars', th: 'แลกเงินบาทเป็นดอลลาร์' },
+  shortOfCash: {
+    en: 'Not enough cash: this needs {{needed}}.',
+    th: 'วงเงินซื้อไม่พอ ต้องใช้ {{needed}}',
+  },
+  useLimit: { en: 'Use limit {{price}}', th: 'ใช้ราคา {{price}}' },
+  convert: { en: 'Buy dollars', th: 'แลกดอลลาร์' },
   deposit: { en: 'Add cash', th: 'ฝากเงิน' },
 
   review_buy: { en: 'Review buy', th: 'ตรวจสอบคำสั่งซื้อ' },
@@ -51,6 +55,10 @@ export const ticket = {
   about_limit: {
     en: 'It trades only at your price or better. What has not filled by the end of the trading day is cancelled.',
     th: 'จับคู่ที่ราคาที่กำหนดหรือดีกว่าเท่านั้น ส่วนที่ยังไม่จับคู่จะถูกยกเลิกเมื่อสิ้นวันซื้อขาย',
+  },
+  aboutLastingLimit: {
+    en: 'It trades only at your price or better. It stays open, day and night, until it fills or you cancel it.',
+    th: 'จับคู่ที่ราคาที่กำหนดหรือดีกว่าเท่านั้น คำสั่งมีผลตลอด 24 ชั่วโมง จนกว่าจะจับคู่ครบหรือคุณยกเลิก',
   },
   about_market: {
     en: 'It trades at the best prices available, which can differ from this estimate. What cannot fill at once is cancelled.',
@@ -83,8 +91,8 @@ export const ticket = {
 
   amend_buy: { en: 'Change buy', th: 'แก้ไขคำสั่งซื้อ' },
   amend_sell: { en: 'Change sale', th: 'แก้ไขคำสั่งขาย' },
-  newTotal: { en: 'New total, with what has filled', th: 'จำนวนรวมใหม่ (รวมที่จับคู่แล้ว)' },
-  currentOrder: { en: 'Order now', th: 'คำสั่งปัจจุบัน' },
+  newTotal: { en: 'Total, including filled', th: 'จำนวนรวมใหม่ (รวมที่จับคู่แล้ว)' },
+  currentOrder: { en: 'Current order', th: 'คำสั่งปัจจุบัน' },
   extraHold: { en: 'Extra cash held', th: 'เงินที่กันเพิ่ม' },
   aboutAmend: {
     en: 'A new price or a larger quantity loses its place in the queue. The order can still fill until the market accepts the change.',

@@ -1,3 +1,11 @@
 export { connectStream } from './connection';
 export { onNotification } from './events';
-export { useBookPart, useMarketState, useQuotePart, useQuotes } from './hooks';
+export {
+  peekPrices,
+  useBookPart,
+  useDerived,
+  useMarketState,
+  usePrice,
+  useQuotePart,
+  useQuotes,
+} from './hooks';

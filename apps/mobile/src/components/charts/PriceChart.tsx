@@ -1,5 +1,4 @@
 import type { Candle } from '@sft/contract';
-import { formatPrice } from '@sft/domain';
 import type { ColorName } from '@sft/tokens';
 import { useMemo } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
@@ -25,6 +24,8 @@ interface PriceChartProps {
   /** The candle under the crosshair. */
   picked: number | null;
   onPick: (index: number | null) => void;
+  /** Writes the highest and lowest price. */
+  format: (price: string) => string;
   /** Read aloud in place of the picture. */
   label: string;
 }
@@ -41,7 +42,7 @@ const toBar = (candle: Candle) => ({
 });
 
 export function PriceChart(props: PriceChartProps) {
-  const { candles, view, levels, color, picked, onPick, label } = props;
+  const { candles, view, levels, color, picked, onPick, format, label } = props;
   const palette = usePalette();
   const [width, onLayout] = useWidth();
   const height = PRICE_CHART_HEIGHT;
@@ -109,8 +110,18 @@ export function PriceChart(props: PriceChartProps) {
           </Svg>
           {high && low && high !== low ? (
             <>
-              <PriceMark price={high} x={chart.highest.x} top={chart.highest.y - 22} of={width} />
-              <PriceMark price={low} x={chart.lowest.x} top={chart.lowest.y + 2} of={width} />
+              <PriceMark
+                price={format(high)}
+                x={chart.highest.x}
+                top={chart.highest.y - 22}
+                of={width}
+              />
+              <PriceMark
+                price={format(low)}
+                x={chart.lowest.x}
+                top={chart.lowest.y + 2}
+                of={width}
+              />
             </>
           ) : null}
         </View>
@@ -144,7 +155,7 @@ function PriceMark(props: { price: string; x: number; top: number; of: number })
       className="absolute"
       style={x < width / 2 ? { top, left: inset } : { top, right: inset }}
     >
-      {formatPrice(price)}
+      {price}
     </Figure>
   );
 }

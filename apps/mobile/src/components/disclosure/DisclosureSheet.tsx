@@ -2,8 +2,8 @@ import type { Disclosure, DisclosureTopic } from '@sft/contract';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { owedAmong, useAckDisclosures, useDisclosures } from '@/api/hooks/disclosures';
-import { Banner, Button, Loaded, Sheet, SkeletonRows, Text } from '@/components/ui';
-import { useFailureText, useLanguage, useT } from '@/i18n';
+import { Button, FailureBanner, Loaded, Sheet, SkeletonRows, Text } from '@/components/ui';
+import { useLanguage, useT } from '@/i18n';
 import { DisclosureBody } from './DisclosureBody';
 
 interface DisclosureSheetProps {
@@ -30,7 +30,6 @@ function OwedTexts(props: Omit<DisclosureSheetProps, 'open'> & { disclosures: Di
   const { disclosures, topics, onClose, onAccepted } = props;
   const t = useT();
   const language = useLanguage();
-  const failureText = useFailureText();
   const ack = useAckDisclosures();
   // Fixed when the sheet opens, so that the text stays while it slides away.
   const [owed] = useState(() => owedAmong(disclosures, topics).map(({ topic }) => topic));
@@ -57,7 +56,7 @@ function OwedTexts(props: Omit<DisclosureSheetProps, 'open'> & { disclosures: Di
         </View>
       ))}
       <View className="gap-2">
-        {ack.error && <Banner tone="loss" message={failureText(ack.error)} />}
+        <FailureBanner error={ack.error} />
         <Button label={t('confirm.acceptDisclosure')} busy={ack.isPending} onPress={accept} />
         <Button label={t('ui.notNow')} variant="secondary" onPress={onClose} />
       </View>

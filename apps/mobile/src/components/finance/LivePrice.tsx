@@ -1,6 +1,6 @@
 import type { Instrument } from '@sft/contract';
 import { View } from 'react-native';
-import { useQuotePart } from '@/api/stream';
+import { usePrice } from '@/api/stream';
 import { Figure, Text } from '@/components/ui';
 import { useT } from '@/i18n';
 import { Change } from './Change';
@@ -11,12 +11,7 @@ type Priced = Pick<Instrument, 'id' | 'assetClass' | 'currency'>;
 /** A row's price over its change. A tick draws this again, and not the row around it. */
 export function LivePrice({ instrument }: { instrument: Priced }) {
   const t = useT();
-  const quote = useQuotePart(instrument, ({ price, change, previousClose, stale }) => ({
-    price,
-    change,
-    previousClose,
-    stale,
-  }));
+  const quote = usePrice(instrument);
   if (!quote) return <Figure tone="ink-quiet">–</Figure>;
   return (
     <View className="items-end">

@@ -1,7 +1,9 @@
+export { BalanceToggle } from './BalanceToggle';
+export { alertText } from './alert-text';
 export { Change, formatChangePercent, toneOfChange } from './Change';
 export { ConnectionBanner } from './ConnectionBanner';
 export { GateBanner } from './GateBanner';
-export { formatUnitPrice, instrumentName } from './instrument-text';
+export { formatQuotedPrice, formatUnitPrice, instrumentName } from './instrument-text';
 export { InstrumentRow } from './InstrumentRow';
 export { LivePrice } from './LivePrice';
 export { RiskBadge } from './RiskBadge';

@@ -18,12 +18,12 @@ export function instrumentName(
 
 const NAV_DECIMALS = 4;
 
-/** "฿20.50". Given a fund's class it writes a NAV, which always has four places: "฿24.3170". */
-export function formatUnitPrice(
-  price: Numeric,
-  currency: Currency,
-  assetClass?: AssetClass,
-): string {
+/** "20.50". Given a fund's class it writes a NAV, which always has four places: "24.3170". */
+export function formatQuotedPrice(price: Numeric, assetClass?: AssetClass): string {
   const isNav = assetClass !== undefined && isFundClass(assetClass);
-  return `${CURRENCY_SIGNS[currency]}${isNav ? formatNumber(price, NAV_DECIMALS) : formatPrice(price)}`;
+  return isNav ? formatNumber(price, NAV_DECIMALS) : formatPrice(price);
 }
+
+/** "฿20.50" */
+export const formatUnitPrice = (price: Numeric, currency: Currency, assetClass?: AssetClass) =>
+  CURRENCY_SIGNS[currency] + formatQuotedPrice(price, assetClass);

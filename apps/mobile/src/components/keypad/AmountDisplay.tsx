@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { FieldError, Figure, Text } from '@/components/ui';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { groupTyped } from './typed-number';
 
 interface AmountDisplayProps {
@@ -14,6 +15,8 @@ interface AmountDisplayProps {
 }
 
 export function AmountDisplay({ text, prefix = '', label, unit, error }: AmountDisplayProps) {
+  const shown = prefix + groupTyped(text || '0');
+  useAnnouncement(text && shown);
   return (
     <View className="items-center gap-1">
       {label ? (
@@ -29,7 +32,7 @@ export function AmountDisplay({ text, prefix = '', label, unit, error }: AmountD
         className="text-center"
         testID="amount"
       >
-        {prefix + groupTyped(text || '0')}
+        {shown}
       </Figure>
       {unit ? (
         <Text variant="note" tone="ink-quiet" className="text-center">

@@ -9,6 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { FieldError, Text } from '@/components/ui';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useT } from '@/i18n';
 import { usePalette } from '@/theme';
 import { Keypad } from './Keypad';
@@ -52,6 +53,8 @@ export function PinPad({ onFilled, prompt, error, busy, onBiometrics }: PinPadPr
   }
 
   const filled = busy ? PIN_LENGTH : count;
+  const progress = t('confirm.digitsEntered', { count: filled, length: PIN_LENGTH });
+  useAnnouncement(count > 0 ? progress : null);
   const emptyDot = error && count === 0 ? 'border-loss' : 'border-edge';
   return (
     <View className="gap-3">
@@ -64,7 +67,7 @@ export function PinPad({ onFilled, prompt, error, busy, onBiometrics }: PinPadPr
         <View
           accessible
           role="img"
-          aria-label={t('confirm.digitsEntered', { count: filled, length: PIN_LENGTH })}
+          aria-label={progress}
           aria-live="polite"
           className="flex-row justify-center gap-5 pt-3"
         >

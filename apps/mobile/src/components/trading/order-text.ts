@@ -1,12 +1,16 @@
 import type { Order } from '@sft/contract';
 import {
   CLASS_RULES,
+  dec,
   faceValueOf,
   formatMoney,
   formatQuantity,
+  isFundClass,
   isStockClass,
   ONE,
+  type Currency,
   type Numeric,
+  type Side,
 } from '@sft/domain';
 import { formatUnitPrice } from '@/components/finance';
 import type { Translate } from '@/i18n';
@@ -46,3 +50,22 @@ export function termsText(t: Translate, traded: Traded, order: OrderSize): strin
   const price = formatUnitPrice(order.limitPrice ?? '0', traded.currency, traded.assetClass);
   return t(`orders.at_${order.type}`, { size, price });
 }
+
+/** "Buy PTT · 100 shares at ฿20.00" */
+export function orderText(t: Translate, traded: Traded, order: OrderSize & { side: Side }): string {
+  return `${t(`orders.${order.side}`)} ${traded.symbol} · ${termsText(t, traded, order)}`;
+}
+
+/** "200 shares filled at an average of ฿19.95", or null when the order's own terms say as much. */
+export function fillText(t: Translate, order: Order): string | null {
+  const { status, avgPrice, limitPrice, filledQty, currency, assetClass } = order;
+  if (!avgPrice || (status === 'filled' && limitPrice && dec(avgPrice).eq(limitPrice))) return null;
+  return t(isFundClass(assetClass) ? 'orders.filledAtNav' : 'orders.filledAt', {
+    size: quantityText(t, order, filledQty),
+    price: formatUnitPrice(avgPrice, currency, assetClass),
+  });
+}
+
+/** "1 USD = ฿36.00" */
+export const rateText = (currency: Currency, rateThb: Numeric): string =>
+  `1 ${currency} = ${formatUnitPrice(rateThb, 'THB')}`;

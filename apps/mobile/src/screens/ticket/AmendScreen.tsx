@@ -1,22 +1,23 @@
 import type { Order } from '@sft/contract';
-import { formatMoney, isLive, orderWarnings, ZERO } from '@sft/domain';
+import { formatMoney, ZERO } from '@sft/domain';
 import { View } from 'react-native';
 import { useMoneyGate } from '@/api/hooks/money-gate';
 import { amendOrder, useOrder } from '@/api/hooks/orders';
 import { ConfirmationSheet, useConfirmation } from '@/components/confirmation';
 import { quantityText, termsText } from '@/components/trading';
-import { Banner, Button, FieldError, Screen, Text } from '@/components/ui';
+import { Button, FailureBanner, FieldError, Screen, Text } from '@/components/ui';
 import { useFailureText, useT } from '@/i18n';
 import { useGoBack, useParams } from '@/navigation/hooks';
 import { checkAmendOf } from './amendment';
 import { BestPrices } from './BestPrices';
 import { priceToText, quantityToText, sizeOf, typedValue } from './entry';
 import { EntryFields, EntryKeypad } from './EntryFields';
-import { StandingObstacle } from './Obstacle';
-import { SumLine } from './SumLine';
+import { availableLine } from './estimate-lines';
+import { useLive, type SteadyFacts } from './facts';
+import { StandingObstacle, Warnings } from './Obstacle';
+import { SumLine, Totals } from './SumLine';
 import { TicketHeader } from './TicketHeader';
-import { useEntryFields } from './use-entry-fields';
-import type { TicketFacts } from './use-order-facts';
+import { fieldAtFault, useEntryFields } from './use-entry-fields';
 import { Waiting, WithFacts } from './WithFacts';
 
 export function AmendScreen() {
@@ -30,7 +31,7 @@ export function AmendScreen() {
   );
 }
 
-function Amend({ order, facts }: { order: Order; facts: TicketFacts }) {
+function Amend({ order, facts }: { order: Order; facts: SteadyFacts }) {
   const t = useT();
   const failureText = useFailureText();
   const block = useMoneyGate('trade');
@@ -52,13 +53,13 @@ function Amend({ order, facts }: { order: Order; facts: TicketFacts }) {
     onDone: useGoBack(),
   });
 
-  const check = quantity && limitPrice ? checkAmendOf(order, change, facts) : null;
-  const refusal = isLive(order.status)
-    ? (check?.refusal ?? null)
-    : { code: 'order_finished', params: {} };
-  const shown = request.busy || refusal?.code === 'amend_unchanged' ? null : refusal;
+  const { refusal, extraHold } = useLive(facts, (live) =>
+    checkAmendOf(order, quantity && limitPrice ? change : null, live),
+  );
+  const isQuiet = refusal?.code === 'amend_unchanged' || refusal?.code === 'required';
+  const shown = request.busy || isQuiet ? null : refusal;
+  const atFault = fieldAtFault(shown);
   const { side, cashCurrency } = order;
-  const isBuy = side === 'buy';
   const changed = { ...change, side, type: 'limit' } as const;
 
   return (
@@ -72,6 +73,18 @@ function Amend({ order, facts }: { order: Order; facts: TicketFacts }) {
       }
       footer={
         <>
+          {side === 'buy' && (
+            <Totals
+              lines={[
+                {
+                  id: 'extraHold',
+                  label: t('ticket.extraHold'),
+                  value: formatMoney(extraHold, cashCurrency),
+                  strong: true,
+                },
+              ]}
+            />
+          )}
           <EntryKeypad
             facts={facts}
             fields={fields}
@@ -80,35 +93,32 @@ function Amend({ order, facts }: { order: Order; facts: TicketFacts }) {
           <Button
             label={t('ticket.confirmAmend')}
             busy={request.busy}
-            disabled={!!block || !check || !!refusal}
+            disabled={!!block || !!refusal}
             onPress={request.start}
           />
         </>
       }
     >
       <View className="grow gap-2">
-        <StandingObstacle refusal={shown} />
-        {request.error && <Banner tone="loss" message={failureText(request.error)} />}
+        <StandingObstacle refusal={atFault ? null : shown} />
+        <FailureBanner error={request.error} />
         <EntryFields
           hasPrice
           facts={facts}
           fields={fields}
-          refusal={shown}
+          atFault={atFault}
           sizeName={t('ticket.newTotal')}
         />
-        <FieldError message={shown?.field && failureText(shown)} />
+        <FieldError message={atFault && failureText(shown)} />
         <BestPrices
           instrument={facts.instrument}
           onPick={(price) => fields.price.set(priceToText(price))}
         />
-        {!refusal &&
-          orderWarnings(changed, facts).map((warning) => (
-            <Banner key={warning.code} tone="caution" message={failureText(warning)} />
-          ))}
+        {!refusal && <Warnings draft={changed} facts={facts} />}
         <Text variant="fine" tone="ink-quiet">
           {t('ticket.aboutAmend')}
         </Text>
-        <View className="mt-auto gap-0.5">
+        <View className="-mb-3 mt-auto">
           <SumLine
             words
             id="current"
@@ -121,24 +131,7 @@ function Amend({ order, facts }: { order: Order; facts: TicketFacts }) {
             label={t('orders.filled')}
             value={quantityText(t, order, order.filledQty)}
           />
-          <SumLine
-            id="available"
-            words={!isBuy}
-            label={t(`ticket.available_${side}`)}
-            value={
-              isBuy
-                ? formatMoney(facts.balances.cash, cashCurrency)
-                : quantityText(t, order, facts.balances.units)
-            }
-          />
-          {isBuy && (
-            <SumLine
-              strong
-              id="extraHold"
-              label={t('ticket.extraHold')}
-              value={formatMoney(check?.extraHold ?? ZERO, cashCurrency)}
-            />
-          )}
+          <SumLine {...availableLine(side, facts, t)} />
         </View>
       </View>
       <ConfirmationSheet

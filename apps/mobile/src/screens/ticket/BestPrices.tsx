@@ -20,12 +20,13 @@ export function BestPrices({ instrument, onPick }: BestPricesProps) {
   }));
   if (!best?.bids && !best?.offers) return null;
   return (
-    <View className="-my-1 flex-row gap-2">
+    <View className="flex-row gap-2">
       {(['bids', 'offers'] as const).map((side) => {
         const price = best[side];
         return (
           <Tap
             key={side}
+            testID={`best-${side}`}
             className="flex-1 justify-center"
             disabled={!price}
             onPress={() => price && onPick(price)}

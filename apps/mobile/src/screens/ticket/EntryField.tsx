@@ -4,6 +4,7 @@ import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { View } from 'react-native';
 import { groupTyped } from '@/components/keypad';
 import { Figure, IconButton, Tap, Text } from '@/components/ui';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import type { Direction } from './entry';
 
 interface EntryFieldProps {
@@ -22,6 +23,7 @@ interface EntryFieldProps {
 export function EntryField(props: EntryFieldProps) {
   const { label, text, prefix = '', active, invalid, large, onFocus, steps, testID } = props;
   const shown = prefix + groupTyped(text || '0');
+  useAnnouncement(active ? shown : null);
   return (
     <View
       className={clsx(
@@ -40,7 +42,7 @@ export function EntryField(props: EntryFieldProps) {
       <Tap
         aria-label={`${label}: ${shown}`}
         aria-live="polite"
-        className={clsx('flex-1', large ? 'py-5' : 'py-1.5')}
+        className={clsx('flex-1', large ? 'py-4' : 'py-1')}
         onPress={onFocus}
       >
         <Text variant="fine" tone="ink-quiet" className="text-center">

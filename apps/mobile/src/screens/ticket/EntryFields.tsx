@@ -1,19 +1,13 @@
-import { CURRENCY_SIGNS, formatQuantity, type Refusal } from '@sft/domain';
+import { CURRENCY_SIGNS, formatQuantity } from '@sft/domain';
 import { View } from 'react-native';
 import { Keypad } from '@/components/keypad';
 import { useT, type Translate } from '@/i18n';
 import { entryOf, sizeDecimals, steppedPrice, steppedSize, type Direction } from './entry';
 import { EntryField } from './EntryField';
+import { factsNow, type SteadyFacts } from './facts';
 import type { EntryFields as Fields, FieldName } from './use-entry-fields';
-import type { TicketFacts } from './use-order-facts';
 
-const FIELD_AT_FAULT: Partial<Record<string, FieldName>> = {
-  quantity: 'size',
-  amount: 'size',
-  limitPrice: 'price',
-};
-
-function sizeLabel(t: Translate, facts: TicketFacts): string {
+function sizeLabel(t: Translate, facts: SteadyFacts): string {
   const { assetClass, symbol, lotSize } = facts.instrument;
   const entry = entryOf(facts);
   if (entry !== 'quantity') return t(`ticket.size_${entry}`);
@@ -24,19 +18,18 @@ function sizeLabel(t: Translate, facts: TicketFacts): string {
 }
 
 interface EntryFieldsProps {
-  facts: TicketFacts;
+  facts: SteadyFacts;
   fields: Fields;
   hasPrice: boolean;
-  refusal: Refusal | null;
+  atFault: FieldName | null;
   /** Takes the place of the size's usual label. */
   sizeName?: string;
 }
 
-export function EntryFields({ facts, fields, hasPrice, refusal, sizeName }: EntryFieldsProps) {
+export function EntryFields({ facts, fields, hasPrice, atFault, sizeName }: EntryFieldsProps) {
   const t = useT();
   const entry = entryOf(facts);
   const sign = CURRENCY_SIGNS[facts.instrument.currency];
-  const atFault = refusal?.code === 'required' ? undefined : FIELD_AT_FAULT[refusal?.field ?? ''];
 
   const propsOf = (name: FieldName) => ({
     text: fields[name].text,
@@ -50,7 +43,7 @@ export function EntryFields({ facts, fields, hasPrice, refusal, sizeName }: Entr
     up: t(`ticket.${name}Up`),
     onStep(direction: Direction) {
       fields.focus(name);
-      fields[name].set(stepped(fields[name].text, direction, facts));
+      fields[name].set(stepped(fields[name].text, direction, factsNow(facts)));
     },
   });
 
@@ -75,7 +68,7 @@ export function EntryFields({ facts, fields, hasPrice, refusal, sizeName }: Entr
   );
 }
 
-export function EntryKeypad(props: { facts: TicketFacts; fields: Fields; disabled?: boolean }) {
+export function EntryKeypad(props: { facts: SteadyFacts; fields: Fields; disabled?: boolean }) {
   const { facts, fields, disabled } = props;
   const { active } = fields;
   const decimal = active === 'price' || sizeDecimals(facts) > 0;

@@ -1,10 +1,19 @@
-import { affordableLimitPrice, isGateRefusal, payCurrencyOf, type Refusal } from '@sft/domain';
+import {
+  affordableLimitPrice,
+  isGateRefusal,
+  orderWarnings,
+  payCurrencyOf,
+  type OrderDraft,
+  type Refusal,
+} from '@sft/domain';
+import { View } from 'react-native';
 import { useMoneyGate } from '@/api/hooks/money-gate';
 import { formatUnitPrice, GateBanner } from '@/components/finance';
-import { Banner, FieldError, type Action } from '@/components/ui';
+import { Banner, Chip, FieldError, type Action } from '@/components/ui';
 import { useFailureText, useT } from '@/i18n';
 import { useAppNavigation } from '@/navigation/hooks';
-import type { TicketForm } from './use-ticket-form';
+import { useLive, type SteadyFacts } from './facts';
+import { obstacleOf, type TicketForm } from './use-ticket-form';
 
 /** What stops the order whatever is typed: the gate, suitability, a halt. */
 export function StandingObstacle({ refusal }: { refusal: Refusal | null }) {
@@ -13,7 +22,7 @@ export function StandingObstacle({ refusal }: { refusal: Refusal | null }) {
   const navigation = useAppNavigation();
   const block = useMoneyGate('trade');
   if (block) return <GateBanner block={block} />;
-  if (!refusal || refusal.field || isGateRefusal(refusal)) return null;
+  if (!refusal || isGateRefusal(refusal)) return null;
 
   const retake = { label: t('ticket.retake'), onPress: () => navigation.navigate('RiskRetake') };
   const ways: Partial<Record<string, Action>> = {
@@ -39,22 +48,44 @@ export function FieldObstacle({ form }: { form: TicketForm }) {
   const t = useT();
   const failureText = useFailureText();
   const navigation = useAppNavigation();
-  const { obstacle, draft, facts } = form;
-  if (!obstacle?.field || obstacle.code === 'required') return null;
-  if (obstacle.code !== 'insufficient_cash') return <FieldError message={failureText(obstacle)} />;
-
+  const { draft, facts } = form;
   const { currency } = facts.instrument;
-  const limit = affordableLimitPrice(draft, facts);
-  const action: Action = limit
-    ? {
-        label: t('ticket.useLimit', { price: formatUnitPrice(limit, currency) }),
-        onPress: () => form.limitAt(limit),
-      }
-    : payCurrencyOf(currency) === 'USD'
+  const { obstacle, limit } = useLive(facts, (live) => ({
+    obstacle: obstacleOf(draft, live),
+    limit: affordableLimitPrice(draft, live)?.toString(),
+  }));
+  if (!obstacle) return null;
+
+  function wayToCash(): Action {
+    if (limit) {
+      const price = formatUnitPrice(limit, currency);
+      return { label: t('ticket.useLimit', { price }), onPress: () => form.limitAt(limit) };
+    }
+    return payCurrencyOf(currency) === 'USD'
       ? { label: t('ticket.convert'), onPress: () => navigation.navigate('Convert') }
       : {
           label: t('ticket.deposit'),
           onPress: () => navigation.navigate('Transfer', { direction: 'deposit' }),
         };
-  return <Banner tone="loss" message={failureText(obstacle)} action={action} />;
+  }
+
+  // The row beneath says what is available, so the refusal's own wording would repeat it.
+  const isShort = obstacle.code === 'insufficient_cash';
+  const message = isShort ? t('ticket.shortOfCash', obstacle.params) : failureText(obstacle);
+  return (
+    <View className="min-h-tap flex-row items-center gap-2">
+      <View className="flex-1">
+        <FieldError message={message} />
+      </View>
+      {isShort && <Chip className="max-w-[50%]" {...wayToCash()} />}
+    </View>
+  );
+}
+
+/** What is worth a second look, though it does not stop the order. */
+export function Warnings({ draft, facts }: { draft: OrderDraft; facts: SteadyFacts }) {
+  const failureText = useFailureText();
+  return useLive(facts, (live) => orderWarnings(draft, live)).map((warning) => (
+    <Banner key={warning.code} tone="caution" message={failureText(warning)} />
+  ));
 }

@@ -1,63 +1,71 @@
-import {
-  expectedSettlementDate,
-  formatDate,
-  type OrderDraft,
-  type OrderEstimate,
-} from '@sft/domain';
+import { estimateOrder, formatWeekdayTime, type OrderDraft } from '@sft/domain';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { formatUnitPrice } from '@/components/finance';
-import { DetailRow, Panel, Text } from '@/components/ui';
+import { Banner, DetailRow, Panel, Text } from '@/components/ui';
 import { useLanguage, useT } from '@/i18n';
-import { costLines, exchangeLines, holdLine, totalLine, type Line } from './estimate-lines';
-import type { TicketFacts } from './use-order-facts';
+import {
+  costLines,
+  holdsExtra,
+  termLines,
+  totalLines,
+  type Line,
+  type Wording,
+} from './estimate-lines';
+import { useLive, type SteadyFacts } from './facts';
 
-const rowOf = ({ id, label, value, words }: Line) => (
-  <DetailRow key={id} testID={`line-${id}`} figure={!words} label={label} value={value} />
-);
-
-export function ReviewFigures(props: {
-  draft: OrderDraft;
-  estimate: OrderEstimate;
-  facts: TicketFacts;
-}) {
-  const { draft, estimate, facts } = props;
-  const t = useT();
-  const language = useLanguage();
-  const estimated = { ...props, t, language };
-  const total = totalLine(estimated);
-  const hold = holdLine(estimated);
-  const { protectionPrice } = estimate;
-
+function reviewOf(wording: Wording) {
+  const { draft, facts, t, language } = wording;
+  const estimate = estimateOrder(draft, facts);
+  if (!estimate) return null;
+  const { protectionPrice, queuedUntil } = estimate;
+  const neverExpires = draft.type === 'limit' && facts.instrument.assetClass === 'crypto';
   const smallPrint = [
-    t(`ticket.about_${draft.type}`),
+    t(neverExpires ? 'ticket.aboutLastingLimit' : `ticket.about_${draft.type}`),
     protectionPrice &&
       t('ticket.aboutProtection', {
         price: formatUnitPrice(protectionPrice, facts.instrument.currency),
       }),
-    hold && t('ticket.aboutHold'),
+    holdsExtra(estimate) && t('ticket.aboutHold'),
     estimate.fxRate && t('ticket.aboutExchange'),
-  ].filter(Boolean);
+  ];
+  return {
+    sendTime: queuedUntil && formatWeekdayTime(queuedUntil, language),
+    costs: costLines(estimate, wording),
+    totals: totalLines(estimate, draft.side, t),
+    terms: termLines(estimate, wording),
+    smallPrint: smallPrint.filter(Boolean).join(' '),
+  };
+}
 
+const Row = memo(function Row({ id, words, ...line }: Line) {
+  return <DetailRow testID={`line-${id}`} figure={!words} {...line} />;
+});
+
+const rowOf = (line: Line) => <Row key={line.id} {...line} />;
+
+export function ReviewFigures({ draft, facts: steady }: { draft: OrderDraft; facts: SteadyFacts }) {
+  const t = useT();
+  const language = useLanguage();
+  const review = useLive(steady, (facts) => reviewOf({ draft, facts, t, language }));
+  if (!review) return null;
   return (
     <>
-      <Panel className="rounded-sheet py-2">
-        {costLines(estimated)
-          .filter(({ id }) => id !== 'valueThb')
-          .map(rowOf)}
-        <View className="my-1 h-px bg-rule" />
-        <DetailRow strong figure testID="line-total" label={total.label} value={total.value} />
-        {hold && rowOf(hold)}
-      </Panel>
-      <Panel className="rounded-sheet py-2">
-        <DetailRow label={t('orders.type')} value={t(`orders.type_${draft.type}`)} />
-        {exchangeLines(estimated).map(rowOf)}
-        <DetailRow
-          label={t('ticket.settlementDate')}
-          value={formatDate(expectedSettlementDate(estimate, facts), language)}
+      {review.sendTime && (
+        <Banner
+          tone="link"
+          title={t('orders.state_queued')}
+          message={t('orders.why_queued', { time: review.sendTime })}
         />
+      )}
+      <Panel className="rounded-sheet py-2">
+        {review.costs.map(rowOf)}
+        <View className="my-1 h-px bg-rule" />
+        {review.totals.map(rowOf)}
       </Panel>
+      <Panel className="rounded-sheet py-2">{review.terms.map(rowOf)}</Panel>
       <Text variant="fine" tone="ink-quiet">
-        {smallPrint.join(' ')}
+        {review.smallPrint}
       </Text>
     </>
   );

@@ -4,8 +4,7 @@ import { Figure, Text } from '@/components/ui';
 import type { Line } from './estimate-lines';
 
 /** A close-set row for above the keypad. A tick draws again only the lines whose text it changes. */
-export const SumLine = memo(function SumLine(props: Line & { strong?: boolean }) {
-  const { id, label, value, words, strong } = props;
+export const SumLine = memo(function SumLine({ id, label, value, words, strong }: Line) {
   return (
     <View
       accessible
@@ -35,3 +34,14 @@ export const SumLine = memo(function SumLine(props: Line & { strong?: boolean })
     </View>
   );
 });
+
+/** Pinned above the keypad, so that they are in view on any phone. */
+export function Totals({ lines }: { lines: readonly Line[] }) {
+  return (
+    <View className="-mt-2 border-t border-rule pt-2">
+      {lines.map((line) => (
+        <SumLine key={line.id} {...line} />
+      ))}
+    </View>
+  );
+}

@@ -2,8 +2,8 @@ import type { Instrument } from '@sft/contract';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useQuotePart } from '@/api/stream';
-import { Change, formatUnitPrice } from '@/components/finance';
+import { usePrice } from '@/api/stream';
+import { formatChangePercent, formatUnitPrice, toneOfChange } from '@/components/finance';
 import { Figure, IconButton, Text } from '@/components/ui';
 import { useT } from '@/i18n';
 import { useGoBack } from '@/navigation/hooks';
@@ -30,33 +30,26 @@ export function TicketHeader({
   );
 }
 
-/** A longer price leaves no room beside it on a narrow phone. */
-const ROOM_FOR_CHANGE = 9;
-
 function HeaderPrice({ instrument }: { instrument: Instrument }) {
   const t = useT();
-  const quote = useQuotePart(instrument, ({ price, change, previousClose, stale }) => ({
-    price,
-    change,
-    previousClose,
-    stale,
-  }));
+  const quote = usePrice(instrument);
   if (!quote) return null;
   const price = formatUnitPrice(quote.price, instrument.currency, instrument.assetClass);
+  if (!quote.stale) {
+    return (
+      <Figure fit size="note" tone={toneOfChange(quote.change)}>
+        {`${price} ${formatChangePercent(quote.change, quote.previousClose) ?? ''}`}
+      </Figure>
+    );
+  }
   return (
     <View className="flex-row flex-wrap items-center gap-x-1.5">
-      <Figure size="note" tone={quote.stale ? 'ink-quiet' : 'ink'}>
+      <Figure size="note" tone="ink-quiet">
         {price}
       </Figure>
-      {quote.stale ? (
-        <Text variant="fine" tone="caution">
-          {t('terms.delayed')}
-        </Text>
-      ) : (
-        price.length <= ROOM_FOR_CHANGE && (
-          <Change value={quote.change} base={quote.previousClose} />
-        )
-      )}
+      <Text variant="fine" tone="caution">
+        {t('terms.delayed')}
+      </Text>
     </View>
   );
 }

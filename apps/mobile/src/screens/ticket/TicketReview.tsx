@@ -1,4 +1,4 @@
-import { checkConsent, formatWeekdayTime, orderWarnings } from '@sft/domain';
+import { checkConsent } from '@sft/domain';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { refreshSubjects } from '@/api/cache';
@@ -7,13 +7,15 @@ import { placeOrder } from '@/api/hooks/orders';
 import { ConfirmationSheet, useMoneyRequest } from '@/components/confirmation';
 import { DisclosureSheet } from '@/components/disclosure';
 import { GateBanner, instrumentName } from '@/components/finance';
-import { termsText, TradingSigns } from '@/components/trading';
-import { Banner, Button, Checkbox, Header, Screen, Text, useBackKey } from '@/components/ui';
+import { orderText, SIDE_LOOKS, termsText, TradingSigns } from '@/components/trading';
+import { Button, Checkbox, FailureBanner, Header, Screen, Text, useBackKey } from '@/components/ui';
 import { useFailureText, useLanguage, useT } from '@/i18n';
 import { useAppNavigation } from '@/navigation/hooks';
+import { useLive } from './facts';
+import { Warnings } from './Obstacle';
 import { orderBody } from './order-body';
 import { ReviewFigures } from './ReviewFigures';
-import type { TicketForm } from './use-ticket-form';
+import { obstacleOf, type TicketForm } from './use-ticket-form';
 
 /** Confirm appears where Review was, and a face check needs no touch: a double tap must not reach it. */
 const ARM_AFTER_MS = 400;
@@ -50,16 +52,15 @@ export function TicketReview({ form, onBack }: { form: TicketForm; onBack: () =>
     }
   }, [request.error]);
 
-  const { facts, draft, estimate } = form;
+  const { facts, draft } = form;
   const { instrument, investor } = facts;
   // The order's own hold can arrive before its reply, and would look like a lack of cash.
-  const obstacle = request.busy || request.sheet.open ? null : form.obstacle;
-  const failure = request.error ?? obstacle;
+  const isSending = request.busy || request.sheet.open;
+  const obstacle = useLive(facts, (live) => (isSending ? null : obstacleOf(draft, live)));
   const consent = checkConsent(investor, instrument, { ...draft, acceptRisk: false });
   const riskNotice = consent?.code === 'risk_ack_required' ? consent : null;
   const name = instrumentName(instrument, language);
-  const heading = `${t(`orders.${draft.side}`)} ${instrument.symbol}`;
-  const terms = termsText(t, instrument, draft);
+  const look = SIDE_LOOKS[draft.side];
 
   return (
     <Screen
@@ -71,7 +72,7 @@ export function TicketReview({ form, onBack }: { form: TicketForm; onBack: () =>
           {block ? (
             <GateBanner block={block} />
           ) : (
-            failure && <Banner tone="loss" message={failureText(failure)} />
+            <FailureBanner error={request.error ?? obstacle} />
           )}
           {riskNotice && (
             <View className="rounded-panel bg-caution-wash px-4 pt-3">
@@ -95,6 +96,7 @@ export function TicketReview({ form, onBack }: { form: TicketForm; onBack: () =>
             />
             <Button
               label={t(`ticket.confirm_${draft.side}`)}
+              variant={look.button}
               className="flex-[2]"
               busy={request.busy}
               disabled={!armed || !!block || !!obstacle || (!!riskNotice && !draft.acceptRisk)}
@@ -105,10 +107,10 @@ export function TicketReview({ form, onBack }: { form: TicketForm; onBack: () =>
       }
     >
       <View>
-        <Text variant="title" tone={draft.side === 'buy' ? 'gain' : 'loss'}>
-          {heading}
+        <Text variant="title" tone={look.ink}>
+          {`${t(`orders.${draft.side}`)} ${instrument.symbol}`}
         </Text>
-        <Text variant="section">{terms}</Text>
+        <Text variant="section">{termsText(t, instrument, draft)}</Text>
         {name !== instrument.symbol && (
           <Text variant="note" tone="ink-quiet">
             {name}
@@ -116,26 +118,15 @@ export function TicketReview({ form, onBack }: { form: TicketForm; onBack: () =>
         )}
       </View>
       <TradingSigns instrument={instrument} />
-      {orderWarnings(draft, facts).map((warning) => (
-        <Banner key={warning.code} tone="caution" message={failureText(warning)} />
-      ))}
-      {estimate?.queuedUntil && (
-        <Banner
-          tone="link"
-          title={t('orders.state_queued')}
-          message={t('orders.why_queued', {
-            time: formatWeekdayTime(estimate.queuedUntil, language),
-          })}
-        />
-      )}
-      {estimate && <ReviewFigures draft={draft} estimate={estimate} facts={facts} />}
+      <Warnings draft={draft} facts={facts} />
+      <ReviewFigures draft={draft} facts={facts} />
       <DisclosureSheet
         topics={[instrument.assetClass]}
         open={disclosing}
         onClose={() => setDisclosing(false)}
         onAccepted={request.start}
       />
-      <ConfirmationSheet request={request} summary={`${heading} · ${terms}`} />
+      <ConfirmationSheet request={request} summary={orderText(t, instrument, draft)} />
     </Screen>
   );
 }

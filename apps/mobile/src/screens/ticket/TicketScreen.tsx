@@ -1,22 +1,22 @@
-import type { Side } from '@sft/domain';
 import { useState } from 'react';
 import { useParams } from '@/navigation/hooks';
+import type { SteadyFacts } from './facts';
 import { TicketEntry } from './TicketEntry';
 import { TicketReview } from './TicketReview';
-import type { TicketFacts } from './use-order-facts';
-import { useTicketForm } from './use-ticket-form';
+import { useTicketForm, type Opening } from './use-ticket-form';
 import { WithFacts } from './WithFacts';
 
 export function TicketScreen() {
-  const { instrumentId, side, price } = useParams<'Ticket'>();
+  const { instrumentId, side, size, price } = useParams<'Ticket'>();
+  const opening: Opening = { side: side === 'sell' ? 'sell' : 'buy', size, price };
   return (
-    <WithFacts key={`${instrumentId} ${side} ${price}`} instrumentId={instrumentId}>
-      {(facts) => <Ticket facts={facts} side={side === 'sell' ? 'sell' : 'buy'} price={price} />}
+    <WithFacts key={[instrumentId, side, size, price].join()} instrumentId={instrumentId}>
+      {(facts) => <Ticket facts={facts} opening={opening} />}
     </WithFacts>
   );
 }
 
-function Ticket({ facts, ...opening }: { facts: TicketFacts; side: Side; price?: string }) {
+function Ticket({ facts, opening }: { facts: SteadyFacts; opening: Opening }) {
   const form = useTicketForm(facts, opening);
   const [reviewing, setReviewing] = useState(false);
   return reviewing ? (

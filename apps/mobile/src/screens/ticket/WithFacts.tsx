@@ -2,7 +2,8 @@ import type { Instrument } from '@sft/contract';
 import type { ComponentProps, ReactNode } from 'react';
 import { useInstrument } from '@/api/hooks/instruments';
 import { Header, Loaded, Screen, Skeleton } from '@/components/ui';
-import { useOrderFacts, type TicketFacts } from './use-order-facts';
+import type { SteadyFacts } from './facts';
+import { useOrderFacts } from './use-order-facts';
 
 /** The ticket's frame while something that it needs is loading, or has failed to. */
 export function Waiting({ query }: Pick<ComponentProps<typeof Loaded>, 'query'>) {
@@ -24,7 +25,7 @@ export function Waiting({ query }: Pick<ComponentProps<typeof Loaded>, 'query'>)
   );
 }
 
-type Render = (facts: TicketFacts) => ReactNode;
+type Render = (facts: SteadyFacts) => ReactNode;
 
 export function WithFacts({ instrumentId, children }: { instrumentId: string; children: Render }) {
   const query = useInstrument(instrumentId);

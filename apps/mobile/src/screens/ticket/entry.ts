@@ -19,14 +19,14 @@ import {
   type OrderDraft,
 } from '@sft/domain';
 import { countOf } from '@/components/trading';
-import type { TicketFacts } from './use-order-facts';
+import type { SteadyFacts, TicketFacts } from './facts';
 
 export type Direction = 1 | -1;
 type Unsized = Pick<OrderDraft, 'side' | 'type' | 'limitPrice'>;
 
-export const entryOf = ({ instrument }: TicketFacts) => CLASS_RULES[instrument.assetClass].entry;
+export const entryOf = ({ instrument }: SteadyFacts) => CLASS_RULES[instrument.assetClass].entry;
 
-export function sizeDecimals(facts: TicketFacts): number {
+export function sizeDecimals(facts: SteadyFacts): number {
   return entryOf(facts) === 'amount'
     ? 2
     : CLASS_RULES[facts.instrument.assetClass].quantityDecimals;
@@ -42,13 +42,13 @@ export function typedValue(text: string): Decimal | null {
   return parsed.ok ? parsed.value : null;
 }
 
-export function sizeOf(text: string, facts: TicketFacts): Pick<OrderDraft, 'quantity' | 'amount'> {
+export function sizeOf(text: string, facts: SteadyFacts): Pick<OrderDraft, 'quantity' | 'amount'> {
   const value = typedValue(text);
   if (entryOf(facts) === 'amount') return { amount: value };
   return { quantity: value && entryOf(facts) === 'face_value' ? bondUnitsOf(value) : value };
 }
 
-export const quantityToText = (quantity: Numeric, { instrument }: TicketFacts): string =>
+export const quantityToText = (quantity: Numeric, { instrument }: SteadyFacts): string =>
   dec(countOf(instrument, quantity)).toString();
 
 export const priceToText = (price: Numeric): string =>

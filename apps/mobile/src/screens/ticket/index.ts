@@ -4,7 +4,7 @@ import { AmendScreen } from './AmendScreen';
 import { TicketScreen } from './TicketScreen';
 
 export type TicketParams = {
-  Ticket: { instrumentId: string; side: Side; price?: string };
+  Ticket: { instrumentId: string; side: Side; size?: string; price?: string };
   Amend: { orderId: string };
 };
 

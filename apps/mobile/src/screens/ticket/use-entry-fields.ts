@@ -1,7 +1,8 @@
+import type { Refusal } from '@sft/domain';
 import { useState } from 'react';
 import { useTypedNumber, type TypedNumber } from '@/components/keypad';
 import { priceDecimals, sizeDecimals } from './entry';
-import type { TicketFacts } from './use-order-facts';
+import { factsNow, type SteadyFacts } from './facts';
 
 export type FieldName = 'size' | 'price';
 
@@ -11,13 +12,20 @@ export interface EntryFields extends Record<FieldName, TypedNumber> {
   focus: (field: FieldName) => void;
 }
 
+/** A field that is only empty is not at fault yet. */
+export function fieldAtFault(refusal: Refusal | null): FieldName | null {
+  if (refusal?.code === 'required') return null;
+  if (refusal?.field === 'limitPrice') return 'price';
+  return refusal?.field === 'quantity' || refusal?.field === 'amount' ? 'size' : null;
+}
+
 export function useEntryFields(
-  facts: TicketFacts,
+  facts: SteadyFacts,
   opening: Record<FieldName, string> & { active?: FieldName },
 ): EntryFields {
   const fields = {
     size: useTypedNumber({ decimals: sizeDecimals(facts), initial: opening.size }),
-    price: useTypedNumber({ decimals: priceDecimals(facts), initial: opening.price }),
+    price: useTypedNumber({ decimals: priceDecimals(factsNow(facts)), initial: opening.price }),
   };
   const [active, setActive] = useState(opening.active ?? 'size');
   function focus(field: FieldName) {

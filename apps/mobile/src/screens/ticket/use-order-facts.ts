@@ -6,7 +6,6 @@ import {
   withVenueLot,
   withVenueTick,
   ZERO,
-  type OrderFacts,
 } from '@sft/domain';
 import { useMemo } from 'react';
 import { owedAmong, useDisclosures } from '@/api/hooks/disclosures';
@@ -14,13 +13,10 @@ import { useMe } from '@/api/hooks/me';
 import { usePortfolio } from '@/api/hooks/portfolio';
 import { useRates } from '@/api/hooks/rates';
 import { serverNow } from '@/api/server-clock';
-import { useBookPart, useMarketState, useQuotePart } from '@/api/stream';
+import { useMarketState, useQuotePart } from '@/api/stream';
+import type { SteadyFacts } from './facts';
 
-export interface TicketFacts extends OrderFacts {
-  instrument: Instrument;
-}
-
-/** Gathers, live, what the server gives the same rules when it checks the order. */
+/** Gathers what the server gives the same rules when it checks the order, apart from the prices. */
 export function useOrderFacts(instrument: Instrument) {
   const { id, assetClass, currency } = instrument;
   const isForeign = currency !== 'THB';
@@ -30,8 +26,7 @@ export function useOrderFacts(instrument: Instrument) {
   const rates = useRates({ enabled: isForeign });
   const state = useMarketState(assetClass);
   const calendar = useMemo(() => calendarFor(assetClass, state), [assetClass, state]);
-  const prices = useQuotePart(instrument, ({ price, previousClose, ceiling, floor, halted }) => ({
-    price,
+  const limits = useQuotePart(instrument, ({ previousClose, ceiling, floor, halted }) => ({
     previousClose,
     ceiling,
     floor,
@@ -39,18 +34,12 @@ export function useOrderFacts(instrument: Instrument) {
   }));
   const reference = useQuotePart(instrument, ({ lotSize, tickSize }) => ({ lotSize, tickSize }));
   const signs = useQuotePart(instrument, (quote) => quote.signs);
-  const best = useBookPart(instrument, ({ bids, offers }) => ({
-    bestBid: bids[0]?.price,
-    bestOffer: offers[0]?.price,
-  }));
 
-  function gather(): TicketFacts | undefined {
+  function gather(): SteadyFacts | undefined {
     if (!me.data || !portfolio.data || !disclosures.data || (isForeign && !rates.data)) return;
     const { cash, holdings } = portfolio.data;
-    const now = serverNow();
     return {
       instrument: withVenueLot(instrument, reference),
-      now,
       investor: {
         ...me.data,
         atsStatus: me.data.bankLink?.atsStatus ?? null,
@@ -63,11 +52,10 @@ export function useOrderFacts(instrument: Instrument) {
         units: holdings.find(({ instrumentId }) => instrumentId === id)?.available ?? ZERO,
       },
       market: {
-        ...prices,
-        ...best,
+        ...limits,
         signs,
         calendar,
-        phase: state?.phase ?? phaseAt(calendar, now),
+        phase: state?.phase ?? phaseAt(calendar, serverNow()),
         ticks: withVenueTick(state?.ticks, reference),
         rates: Object.fromEntries(rates.data?.map((rate) => [rate.currency, rate]) ?? []),
       },

@@ -6,6 +6,7 @@ import {
   type Numeric,
   type OrderDraft,
   type OrderType,
+  type Refusal,
   type Side,
 } from '@sft/domain';
 import { useState } from 'react';
@@ -18,18 +19,34 @@ import {
   sizeOf,
   typedValue,
 } from './entry';
+import { factsNow, useLive, type SteadyFacts, type TicketFacts } from './facts';
 import { useEntryFields } from './use-entry-fields';
-import type { TicketFacts } from './use-order-facts';
 
 export type TicketForm = ReturnType<typeof useTicketForm>;
 
-export function useTicketForm(facts: TicketFacts, opening: { side: Side; price?: string }) {
+/** What a link asks the ticket to open with. */
+export interface Opening {
+  side: Side;
+  size?: string;
+  price?: string;
+}
+
+/** What stops the order, apart from the consents that the review asks for. */
+export function obstacleOf(draft: OrderDraft, facts: TicketFacts): Refusal | null {
+  const { refusal } = checkOrder(draft, facts);
+  return refusal && !isConsentRefusal(refusal) ? refusal : null;
+}
+
+/** Holds what the investor chose. No tick changes it: the parts that judge it follow the prices. */
+export function useTicketForm(facts: SteadyFacts, opening: Opening) {
   const { instrument, market, balances } = facts;
-  const linkedPrice = typedValue(opening.price ?? '');
-  const opened = (side: Side) => ({
-    size: openingSize(side, facts),
-    price: linkedPrice ? priceToText(linkedPrice) : openingPrice(facts),
-  });
+  function opened(side: Side) {
+    const [size, price] = [opening.size, opening.price].map((text) => typedValue(text ?? ''));
+    return {
+      size: size?.toString() ?? openingSize(side, factsNow(facts)),
+      price: price ? priceToText(price) : openingPrice(factsNow(facts)),
+    };
+  }
 
   const offeredTypes = orderTypesFor(instrument.assetClass, market.phase);
   const [side, setSide] = useState(opening.side);
@@ -40,8 +57,9 @@ export function useTicketForm(facts: TicketFacts, opening: { side: Side; price?:
   const [wholeHoldingText, setWholeHoldingText] = useState<string>();
 
   // Opened from a link, the ticket can be ahead of the first quote. Later ticks never move the limit.
-  const [priced, setPriced] = useState(Boolean(market.price));
-  if (!priced && market.price) {
+  const hasQuote = useLive(facts, (live) => Boolean(live.market.price));
+  const [priced, setPriced] = useState(hasQuote);
+  if (!priced && hasQuote) {
     setPriced(true);
     if (fields.price.text === '') fields.price.set(opened(side).price);
     if (instrument.assetClass === 'crypto') fields.size.set(opened(side).size);
@@ -55,16 +73,12 @@ export function useTicketForm(facts: TicketFacts, opening: { side: Side; price?:
     limitPrice: type === 'limit' ? typedValue(fields.price.text) : null,
     ...(sellAll ? { quantity: balances.units } : sizeOf(fields.size.text, facts)),
   };
-  const { refusal, estimate } = checkOrder(draft, facts);
 
   return {
     facts,
     fields,
     draft,
     sellAll,
-    estimate,
-    /** What stops the order, apart from the consents that the review asks for. */
-    obstacle: refusal && !isConsentRefusal(refusal) ? refusal : null,
     // A type that a change of phase withdrew stays chosen, with its refusal: it is never swapped.
     types: offeredTypes.includes(type) ? offeredTypes : [...offeredTypes, type],
     setSide,
@@ -78,7 +92,8 @@ export function useTicketForm(facts: TicketFacts, opening: { side: Side; price?:
       fields.price.set(priceToText(price));
     },
     takeShare(share: Numeric) {
-      const text = sizeForShare(share, draft, facts) ?? openingSize(side, facts);
+      const live = factsNow(facts);
+      const text = sizeForShare(share, draft, live) ?? openingSize(side, live);
       const isWholeFund = side === 'sell' && entryOf(facts) === 'amount' && ONE.eq(share);
       setWholeHoldingText(isWholeFund && text ? text : undefined);
       fields.focus('size');

@@ -1,0 +1,10 @@
+import type { Alert } from '@sft/contract';
+import type { Translate } from '@/i18n';
+import { formatUnitPrice } from './instrument-text';
+
+/** "At or above ฿30.00" */
+export function alertText(t: Translate, { condition, price, instrument }: Alert): string {
+  return t(`notifications.alert_${condition}`, {
+    price: formatUnitPrice(price, instrument.currency, instrument.assetClass),
+  });
+}
