@@ -1,20 +1,12 @@
 import { button, expect, expectAccessible, openAs, shown, test } from '../harness';
+import { newShareholder, part } from '../harness/trading';
 
 test('offline, a reopened Home shows saved values with their time, and Buy is disabled', async ({
   page,
   context,
   standin,
 }) => {
-  const investor = await standin.newInvestor();
-  const order = await investor.order({
-    instrumentId: standin.idOf('PTT'),
-    quantity: '100',
-    limitPrice: '20',
-  });
-  await standin.settle();
-  await standin.sandbox.sendFill({
-    body: { orderId: order.id, quantity: '100', price: '20', fillId: 'F1' },
-  });
+  const investor = await newShareholder(standin);
   await openAs(page, investor);
   await expect(page.getByTestId('portfolio-total')).toHaveText('฿9,999.85');
   await page.waitForFunction(() => localStorage.getItem('saved-queries')?.includes('lotSize'));
@@ -34,6 +26,7 @@ test('offline, a reopened Home shows saved values with their time, and Buy is di
   await expectAccessible(page);
   await button(page, /PTT/).click();
   await expect(button(page, 'Buy')).toBeDisabled();
+  await expect(part(page, 'price')).toHaveText('฿20.00');
 
   await page.unrouteAll();
   await expect(button(page, 'Buy')).toBeEnabled();

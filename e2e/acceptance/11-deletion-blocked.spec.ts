@@ -1,19 +1,11 @@
 import { button, expect, expectAccessible, openAs, test } from '../harness';
+import { newShareholder } from '../harness/trading';
 
 test('a user with holdings cannot delete the account, and is shown the closing checklist', async ({
   page,
   standin,
 }) => {
-  const investor = await standin.newInvestor();
-  const order = await investor.order({
-    instrumentId: standin.idOf('PTT'),
-    quantity: '100',
-    limitPrice: '20',
-  });
-  await standin.settle();
-  await standin.sandbox.sendFill({
-    body: { orderId: order.id, quantity: '100', price: '20', fillId: 'F1' },
-  });
+  const investor = await newShareholder(standin);
   await openAs(page, investor, '/profile');
   await button(page, 'Retake the questionnaire').waitFor();
   await expectAccessible(page);

@@ -43,3 +43,24 @@ export async function fillLatest(
 
 export const expectCleanBooks = async (standin: Standin) =>
   expect(await standin.sandbox.getAudit()).toEqual({ violations: [] });
+
+/** Places a limit buy, and has the platform fill all of it unless told how much. */
+export async function buyAndFill(
+  standin: Standin,
+  investor: Investor,
+  order: { symbol: string; quantity: string; limitPrice: string; filled?: string },
+) {
+  const { symbol, quantity, limitPrice, filled = quantity } = order;
+  const instrumentId = standin.idOf(symbol);
+  const placed = await investor.order({ instrumentId, quantity, limitPrice, acceptRisk: true });
+  await standin.settle();
+  if (filled !== '0') await fillLatest(standin, investor, filled, limitPrice);
+  return placed;
+}
+
+/** An investor who began with 10,000 baht and bought 100 PTT at 20. */
+export async function newShareholder(standin: Standin) {
+  const investor = await standin.newInvestor();
+  await buyAndFill(standin, investor, { symbol: 'PTT', quantity: '100', limitPrice: '20' });
+  return investor;
+}

@@ -1,17 +1,11 @@
-import { fillLatest } from '../../harness/trading';
+import { buyAndFill } from '../../harness/trading';
 import type { Stage } from '../stage';
 
-/** Places a limit buy for the stage's investor, and fills `filled` of it. */
-export async function buy(
+/** `buyAndFill` for the stage's investor. */
+export const buy = (
   { standin, investor }: Stage,
   symbol: string,
   quantity: string,
   limitPrice: string,
-  filled = quantity,
-) {
-  const instrumentId = standin.idOf(symbol);
-  const order = await investor.order({ instrumentId, quantity, limitPrice, acceptRisk: true });
-  await standin.settle();
-  if (filled !== '0') await fillLatest(standin, investor, filled, limitPrice);
-  return order;
-}
+  filled?: string,
+) => buyAndFill(standin, investor, { symbol, quantity, limitPrice, filled });

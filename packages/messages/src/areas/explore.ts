@@ -44,7 +44,7 @@ export const explore = {
   watchlistEmpty: { en: 'Keep an eye on prices', th: 'ติดตามราคาที่คุณสนใจ' },
   watchlistEmptyHint: {
     en: 'Tap the star on any investment and its live price shows here.',
-    th: 'แตะรูปดาวที่หน้าสินทรัพย์ แล้วราคาล่าสุดจะแสดงที่นี่',
+    th: 'แตะรูปดาวในหน้าสินทรัพย์ เพื่อดูราคาที่นี่',
   },
   browse: { en: 'Browse Thai stocks', th: 'ดูหุ้นไทย' },
   remove: { en: 'Remove {{symbol}}', th: 'นำ {{symbol}} ออก' },

@@ -41,5 +41,5 @@ export const gate = {
   },
   continue: { en: 'Continue the application', th: 'สมัครต่อ' },
   seeStatus: { en: 'See the status', th: 'ดูสถานะ' },
-  correct: { en: 'Put it right', th: 'แก้ไขข้อมูล' },
+  correct: { en: 'Correct it', th: 'แก้ไขข้อมูล' },
 } satisfies Area;

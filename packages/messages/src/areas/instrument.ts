@@ -6,12 +6,12 @@ export const instrument = {
 
   phase_pre_open: { en: 'Pre-open', th: 'ก่อนเปิดตลาด' },
   phase_open: { en: 'Market open', th: 'ตลาดเปิด' },
-  phase_intermission: { en: 'Lunch break', th: 'พักการซื้อขาย' },
+  phase_intermission: { en: 'Lunch break', th: 'พักเที่ยง' },
   phase_pre_close: { en: 'Pre-close', th: 'ก่อนปิดตลาด' },
   phase_closed: { en: 'Market closed', th: 'ตลาดปิด' },
   asOf: { en: 'as of {{time}}', th: 'ข้อมูล ณ {{time}}' },
   delayedAsOf: { en: 'delayed, as of {{time}}', th: 'ราคาล่าช้า ข้อมูล ณ {{time}}' },
-  opensAt: { en: 'opens {{time}}', th: 'เปิด {{time}}' },
+  opensAt: { en: 'opens {{time}}', th: 'เริ่มซื้อขาย {{time}}' },
   navAsOf: { en: 'NAV per unit, as of {{date}}', th: 'มูลค่าหน่วยลงทุน (NAV) ณ {{date}}' },
   noPrice: { en: 'No price yet', th: 'ยังไม่มีราคา' },
 

@@ -1,5 +1,11 @@
 import type { AmendOrderBody, Order, OrderFilter, PlaceOrderBody } from '@sft/contract';
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import type { CashCurrency } from '@sft/domain';
+import {
+  infiniteQueryOptions,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+} from '@tanstack/react-query';
 import { pagedQuery, refreshMoney } from '../cache';
 import { api } from '../client';
 import { keepNewerOrder, orderKey, storeOrder } from '../order-cache';
@@ -21,12 +27,23 @@ export function useOrderTimeline({ id, version }: Order) {
   });
 }
 
-export function useOrders(filter: OrderFilter) {
-  return useInfiniteQuery({
+const ordersQuery = (filter: OrderFilter) =>
+  infiniteQueryOptions({
     ...pagedQuery,
     queryKey: ['orders', 'list', filter],
     queryFn: ({ pageParam, signal }) =>
       api.listOrders({ query: { ...filter, cursor: pageParam }, signal }),
+  });
+
+export const useOrders = (filter: OrderFilter) => useInfiniteQuery(ordersQuery(filter));
+
+/** The orders behind a balance's `onHold`. A plan's orders hold the plan's cash, so are left out. */
+export function useOrdersHolding(currency: CashCurrency) {
+  return useInfiniteQuery({
+    ...ordersQuery({ holding: currency, state: 'open' }),
+    select: ({ pages }) => ({
+      pages: pages.map(({ items }) => ({ items: items.filter(({ planId }) => !planId) })),
+    }),
   });
 }
 

@@ -1,10 +1,11 @@
 import type { CashAccount, Holding } from '@sft/contract';
-import { CLASS_RULES, dec, faceValueOf, formatQuantity, isFundClass, sumOf } from '@sft/domain';
+import { CURRENCY_SIGNS, sumOf } from '@sft/domain';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Change, useMoneyText } from '@/components/finance';
+import { quantityText } from '@/components/trading';
 import { Avatar, Figure, ListRow, Text } from '@/components/ui';
-import { useT, type Translate } from '@/i18n';
+import { useT } from '@/i18n';
 import { usePreferences } from '@/stores/preferences';
 import { useMovement } from './live-value';
 import { colorOfSlice, nameOfSlice, type Slice } from './slices';
@@ -29,16 +30,6 @@ export function GroupHeading({ slice, valueThb, holdings, valuedAt }: GroupHeadi
       <Figure tone="ink-quiet">{money(thb.plus(valueThb), 'THB')}</Figure>
     </View>
   );
-}
-
-function quantityText({ assetClass, quantity, symbol }: Holding, t: Translate): string {
-  if (CLASS_RULES[assetClass].entry === 'face_value') {
-    return t('home.faceValue', { amount: formatQuantity(faceValueOf(quantity)) });
-  }
-  const count = formatQuantity(quantity);
-  if (assetClass === 'crypto') return `${count} ${symbol}`;
-  if (isFundClass(assetClass)) return t('home.units', { count });
-  return t(dec(quantity).eq('1') ? 'home.oneShare' : 'home.shares', { count });
 }
 
 interface HoldingRowProps {
@@ -77,7 +68,7 @@ export function HoldingRow({ holding, valuedAt, onPress }: HoldingRowProps) {
       clamp
       leading={<Avatar text={holding.symbol} />}
       title={holding.symbol}
-      subtitle={hidden ? undefined : quantityText(holding, t)}
+      subtitle={hidden ? undefined : quantityText(t, holding, holding.quantity)}
       trailing={<LiveValue holding={holding} valuedAt={valuedAt} />}
       onPress={onPress}
     />
@@ -91,7 +82,7 @@ export function CashRow({ account, onPress }: { account: CashAccount; onPress?: 
   const balance = sumOf([available, onHold]).minus(owed);
   return (
     <ListRow
-      leading={<Avatar text={currency} />}
+      leading={<Avatar text={CURRENCY_SIGNS[currency]} />}
       title={t(`home.cash_${currency}`)}
       subtitle={currency === 'THB' ? undefined : money(balance, currency)}
       trailing={<Figure>{money(valueThb, 'THB')}</Figure>}

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Portfolio } from '@sft/contract';
-import { formatDateTime } from '@sft/domain';
 import { CompassIcon } from 'phosphor-react-native/src/icons/Compass';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { View } from 'react-native';
@@ -9,16 +8,8 @@ import { useMe } from '@/api/hooks/me';
 import { useMoneyGate } from '@/api/hooks/money-gate';
 import { usePortfolio } from '@/api/hooks/portfolio';
 import { ConnectionBanner, GateBanner } from '@/components/finance';
-import {
-  Banner,
-  Button,
-  EmptyState,
-  Loaded,
-  Screen,
-  Skeleton,
-  SkeletonRows,
-} from '@/components/ui';
-import { useFailureText, useLanguage, useT } from '@/i18n';
+import { Button, EmptyState, Loaded, Screen, Skeleton, SkeletonRows } from '@/components/ui';
+import { useT } from '@/i18n';
 import { useAppNavigation, useOpenTab } from '@/navigation/hooks';
 import { TabHeader } from '@/navigation/TabHeader';
 import { useConnection } from '@/stores/connection';
@@ -42,9 +33,7 @@ export function HomeScreen() {
       header={<TabHeader title={name ? t('home.greeting', { name }) : t('home.welcome')} />}
     >
       <Loaded query={query} skeleton={<HomeSkeleton />}>
-        {(portfolio) => (
-          <Overview portfolio={portfolio} error={query.error} reload={query.refetch} />
-        )}
+        {(portfolio) => <Overview portfolio={portfolio} reload={query.refetch} />}
       </Loaded>
     </Screen>
   );
@@ -62,36 +51,12 @@ function HomeSkeleton() {
   );
 }
 
-interface OverviewProps {
-  portfolio: Portfolio;
-  /** Why the latest fetch failed, when an earlier one is shown. */
-  error: Error | null;
-  reload: () => unknown;
-}
-
-function Notice({ portfolio, error, reload }: OverviewProps) {
-  const t = useT();
-  const language = useLanguage();
-  const failureText = useFailureText();
-  const block = useMoneyGate('trade');
-  if (block === 'offline') return <ConnectionBanner asOf={portfolio.asOf} />;
-  if (!error) return <GateBanner block={block} />;
-  return (
-    <Banner
-      tone="caution"
-      title={t('home.asOf', { time: formatDateTime(portfolio.asOf, language) })}
-      message={failureText(error)}
-      action={{ label: t('ui.retry'), onPress: () => void reload() }}
-    />
-  );
-}
-
-function Overview(props: OverviewProps) {
-  const { portfolio, reload } = props;
+function Overview({ portfolio, reload }: { portfolio: Portfolio; reload: () => unknown }) {
   const t = useT();
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
   const instruments = useHeldInstruments(portfolio.holdings.map((held) => held.instrumentId));
+  const block = useMoneyGate('trade');
   const fund = {
     label: t('home.fund'),
     icon: PlusIcon,
@@ -127,7 +92,11 @@ function Overview(props: OverviewProps) {
         />
       }
     >
-      <Notice {...props} />
+      {block === 'offline' ? (
+        <ConnectionBanner asOf={portfolio.asOf} />
+      ) : (
+        <GateBanner block={block} />
+      )}
       <Total portfolio={portfolio} />
       {portfolio.holdings.length > 0 && (
         <View className="flex-row flex-wrap gap-2">

@@ -1,11 +1,8 @@
 import type { Portfolio } from '@sft/contract';
-import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
-import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { View } from 'react-native';
-import { Change, SimulatedBadge, useMoneyText } from '@/components/finance';
-import { Figure, IconButton, Text } from '@/components/ui';
+import { BalanceToggle, Change, SimulatedBadge, useMoneyText } from '@/components/finance';
+import { Figure, Text } from '@/components/ui';
 import { useT } from '@/i18n';
-import { setPreferences, usePreferences } from '@/stores/preferences';
 import { useMovement } from './live-value';
 
 function LiveTotal({ portfolio }: { portfolio: Portfolio }) {
@@ -36,20 +33,13 @@ function LiveTotal({ portfolio }: { portfolio: Portfolio }) {
 
 export function Total({ portfolio }: { portfolio: Portfolio }) {
   const t = useT();
-  const hidden = usePreferences((state) => state.hideBalances);
   return (
     <View className="-mt-2">
       <View className="flex-row items-center">
         <Text tone="ink-quiet" className="shrink">
           {t('home.total')}
         </Text>
-        <IconButton
-          variant="plain"
-          tone="ink-quiet"
-          icon={hidden ? EyeSlashIcon : EyeIcon}
-          label={t(hidden ? 'home.showBalances' : 'home.hideBalances')}
-          onPress={() => setPreferences({ hideBalances: !hidden })}
-        />
+        <BalanceToggle />
         <View className="grow" />
         <SimulatedBadge />
       </View>

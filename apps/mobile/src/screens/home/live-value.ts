@@ -20,7 +20,7 @@ function movementOfOne(holding: Holding, quote: Quote | undefined, valuedAt: str
 }
 
 /** A tick moves a holding's value, its day change and its gain by one and the same amount. */
-export function movementOf(
+function movementOf(
   holdings: readonly Holding[],
   quotes: readonly (Quote | undefined)[],
   valuedAt: Portfolio['asOf'],

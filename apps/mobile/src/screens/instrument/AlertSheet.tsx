@@ -10,7 +10,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useAlerts, useCreateAlert, useRemoveAlert } from '@/api/hooks/alerts';
 import { useQuotePart } from '@/api/stream';
-import { formatUnitPrice } from '@/components/finance';
+import { alertText, formatUnitPrice } from '@/components/finance';
 import { AmountDisplay, Keypad, useTypedNumber } from '@/components/keypad';
 import { Button, IconButton, ListRow, Segmented, Sheet, showToast, Text } from '@/components/ui';
 import { useFailureText, useT } from '@/i18n';
@@ -83,7 +83,7 @@ function NewAlert({ instrument, onSaved }: { instrument: Instrument; onSaved: ()
         unit={
           last &&
           t(isAlreadyMet ? 'instrument.alertAlreadyMet' : 'instrument.alertLast', {
-            price: formatUnitPrice(last, instrument.currency),
+            price: formatUnitPrice(last, instrument.currency, instrument.assetClass),
           })
         }
         error={failure ? failureText(failure) : null}
@@ -111,18 +111,20 @@ function ActiveAlerts({ instrument }: { instrument: Instrument }) {
       <Text variant="label" tone="ink-quiet">
         {t('instrument.activeAlerts')}
       </Text>
-      {alerts.map(({ id, condition, price }) => {
-        const title = `${t(`instrument.alert_${condition}`)} ${formatUnitPrice(price, instrument.currency)}`;
+      {alerts.map((alert) => {
+        const title = alertText(t, alert);
         return (
           <ListRow
-            key={id}
+            key={alert.id}
             title={title}
             trailing={
               <IconButton
                 icon={TrashIcon}
                 label={t('instrument.removeAlert', { alert: title })}
                 onPress={() =>
-                  remove.mutate(id, { onError: (error) => showToast(failureText(error), 'error') })
+                  remove.mutate(alert.id, {
+                    onError: (error) => showToast(failureText(error), 'error'),
+                  })
                 }
               />
             }

@@ -1,13 +1,13 @@
 import { CHART_RANGES, type Candle, type ChartRange, type Instrument } from '@sft/contract';
-import { dec, formatPrice, isFundClass } from '@sft/domain';
+import { dec, isFundClass } from '@sft/domain';
 import { clsx } from 'clsx';
 import { ChartLineIcon } from 'phosphor-react-native/src/icons/ChartLine';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useCandles, useHolding } from '@/api/hooks/instrument-detail';
-import { useQuotePart } from '@/api/stream';
+import { usePrice } from '@/api/stream';
 import { PRICE_CHART_HEIGHT, PriceChart, type ChartView } from '@/components/charts';
-import { toneOfChange } from '@/components/finance';
+import { formatQuotedPrice, toneOfChange } from '@/components/finance';
 import { Button, IconButton, Skeleton, Tap, Text } from '@/components/ui';
 import { useT } from '@/i18n';
 import { CandlesIcon } from './CandlesIcon';
@@ -91,12 +91,7 @@ interface LiveChartProps {
 function LiveChart({ instrument, history, range, view }: LiveChartProps) {
   const t = useT();
   const [picked, setPicked] = useState<number | null>(null);
-  const { price, previousClose, stale } =
-    useQuotePart(instrument, (quote) => ({
-      price: quote.price,
-      previousClose: quote.previousClose,
-      stale: quote.stale,
-    })) ?? {};
+  const { price, previousClose, stale } = usePrice(instrument) ?? {};
   const averageCost = useHolding(instrument.id)?.avgCost;
   const dayBase = range === '1D' ? previousClose : undefined;
 
@@ -113,13 +108,16 @@ function LiveChart({ instrument, history, range, view }: LiveChartProps) {
   const to = candles.at(-1)?.close;
   if (!from || !to) return null;
   const change = dec(to).minus(from);
+  const format = (value: string) => formatQuotedPrice(value, instrument.assetClass);
   const pickedCandle = picked === null ? undefined : candles[picked];
 
   return (
     <>
       <View style={{ minHeight: READOUT_HEIGHT }} className="z-10 justify-end">
-        <ChartLegend range={range} change={change} from={from} levels={levels} />
-        {pickedCandle && <CandleReadout candle={pickedCandle} range={range} view={view} />}
+        <ChartLegend range={range} change={change} from={from} levels={levels} format={format} />
+        {pickedCandle && (
+          <CandleReadout candle={pickedCandle} range={range} view={view} format={format} />
+        )}
       </View>
       <View className="-mx-gutter">
         <PriceChart
@@ -129,10 +127,11 @@ function LiveChart({ instrument, history, range, view }: LiveChartProps) {
           color={stale ? 'ink-quiet' : toneOfChange(change)}
           picked={picked}
           onPick={setPicked}
+          format={format}
           label={t('charts.summary', {
             period: t(`charts.period_${range}`),
-            from: formatPrice(from),
-            to: formatPrice(to),
+            from: format(from),
+            to: format(to),
           })}
         />
       </View>

@@ -1,12 +1,5 @@
 import type { Candle, ChartRange } from '@sft/contract';
-import {
-  formatCompact,
-  formatDate,
-  formatPrice,
-  formatWeekdayTime,
-  ZERO,
-  type Numeric,
-} from '@sft/domain';
+import { formatCompact, formatDate, formatWeekdayTime, ZERO, type Numeric } from '@sft/domain';
 import type { MessageKey } from '@sft/messages';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
@@ -36,14 +29,18 @@ function Reading({ label, value }: { label: string; value: string }) {
   );
 }
 
-interface ChartLegendProps {
+interface ReadoutProps {
   range: ChartRange;
+  format: (price: string) => string;
+}
+
+interface ChartLegendProps extends ReadoutProps {
   change: Numeric;
   from: Numeric;
   levels: readonly NamedLevel[];
 }
 
-export function ChartLegend({ range, change, from, levels }: ChartLegendProps) {
+export function ChartLegend({ range, change, from, levels, format }: ChartLegendProps) {
   const t = useT();
   const palette = usePalette();
   return (
@@ -68,15 +65,15 @@ export function ChartLegend({ range, change, from, levels }: ChartLegendProps) {
               strokeDasharray={LEVEL_DASHES}
             />
           </Svg>
-          <Reading label={t(name)} value={formatPrice(price)} />
+          <Reading label={t(name)} value={format(price)} />
         </View>
       ))}
     </View>
   );
 }
 
-export function CandleReadout(props: { candle: Candle; range: ChartRange; view: ChartView }) {
-  const { candle, range, view } = props;
+export function CandleReadout(props: ReadoutProps & { candle: Candle; view: ChartView }) {
+  const { candle, range, view, format } = props;
   const t = useT();
   const language = useLanguage();
   const formatWhen = range === '1D' || range === '1W' ? formatWeekdayTime : formatDate;
@@ -90,10 +87,10 @@ export function CandleReadout(props: { candle: Candle; range: ChartRange; view: 
       </View>
       <View className={LINE}>
         {view === 'line' ? (
-          <Reading label={t('instrument.price')} value={formatPrice(candle.close)} />
+          <Reading label={t('instrument.price')} value={format(candle.close)} />
         ) : (
           (['open', 'high', 'low', 'close'] as const).map((part) => (
-            <Reading key={part} label={t(`charts.${part}`)} value={formatPrice(candle[part])} />
+            <Reading key={part} label={t(`charts.${part}`)} value={format(candle[part])} />
           ))
         )}
       </View>

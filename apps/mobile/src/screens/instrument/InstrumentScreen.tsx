@@ -5,8 +5,11 @@ import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { refreshSubjects } from '@/api/cache';
+import { useHolding } from '@/api/hooks/instrument-detail';
 import { useInstrument } from '@/api/hooks/instruments';
+import { usePortfolio } from '@/api/hooks/portfolio';
 import { useIsWatched, useSetWatched } from '@/api/hooks/watchlist';
+import { useQuotePart } from '@/api/stream';
 import { ConnectionBanner, instrumentName } from '@/components/finance';
 import { Button, Header, IconButton, Loaded, Screen, showToast, Skeleton } from '@/components/ui';
 import { useFailureText, useLanguage, useT } from '@/i18n';
@@ -47,6 +50,7 @@ export function InstrumentScreen() {
 function InstrumentDetail({ instrument }: { instrument: Instrument }) {
   const t = useT();
   const name = instrumentName(instrument, useLanguage());
+  const online = useIsOnline();
   const hasBook = !isFundClass(instrument.assetClass);
   return (
     <Screen
@@ -66,7 +70,7 @@ function InstrumentDetail({ instrument }: { instrument: Instrument }) {
       footer={<TradeButtons instrument={instrument} />}
       onRefresh={() => refreshSubjects('instruments', 'portfolio')}
     >
-      <ConnectionBanner />
+      {!online && <OfflineNotice instrument={instrument} />}
       <PriceHeadline instrument={instrument} />
       <ChartPanel instrument={instrument} />
       <PositionPanel instrument={instrument} />
@@ -81,6 +85,14 @@ function InstrumentDetail({ instrument }: { instrument: Instrument }) {
       <KeyData instrument={instrument} />
     </Screen>
   );
+}
+
+/** Says when the price on show was last true: by its quote, or else by the saved portfolio. */
+function OfflineNotice({ instrument }: { instrument: Instrument }) {
+  const quotedAt = useQuotePart(instrument, (quote) => quote.asOf);
+  const savedAt = usePortfolio().data?.asOf;
+  const holding = useHolding(instrument.id);
+  return <ConnectionBanner asOf={quotedAt ?? (holding && savedAt)} />;
 }
 
 function WatchButton({ instrument }: { instrument: Instrument }) {

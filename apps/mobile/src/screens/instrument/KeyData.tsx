@@ -47,7 +47,7 @@ function rowsOf(instrument: Instrument, t: Translate, language: Language): Row[]
     ['instrument.buyCutOff', cutOff('buy')],
     ['instrument.sellCutOff', cutOff('sell')],
     ['instrument.paidFrom', currency !== 'THB' && payCurrencyOf(currency)],
-    ['ticket.commission', formatRate(isRegulatory ? ZERO : feeRate)],
+    [isFund ? 'orders.fee' : 'ticket.commission', formatRate(isRegulatory ? ZERO : feeRate)],
     ['ticket.regulatoryFee', isRegulatory && formatRate(feeRate)],
     ['instrument.settlement', days === 0 ? t('instrument.settlesAtOnce') : `T+${days}`],
   ];

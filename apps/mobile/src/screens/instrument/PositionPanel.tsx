@@ -1,7 +1,7 @@
 import type { Holding, Instrument } from '@sft/contract';
 import { dec, formatMoney, valueHolding, ZERO } from '@sft/domain';
 import { useHolding } from '@/api/hooks/instrument-detail';
-import { useQuotePart } from '@/api/stream';
+import { usePrice } from '@/api/stream';
 import { Change, formatUnitPrice } from '@/components/finance';
 import { quantityText } from '@/components/trading';
 import { DetailRow, Panel } from '@/components/ui';
@@ -32,8 +32,7 @@ export function PositionPanel({ instrument }: { instrument: Instrument }) {
 
 function LiveValue({ instrument, holding }: { instrument: Instrument; holding: Holding }) {
   const t = useT();
-  const { price, stale } =
-    useQuotePart(instrument, (quote) => ({ price: quote.price, stale: quote.stale })) ?? holding;
+  const { price, stale } = usePrice(instrument) ?? holding;
   const { marketValue } = valueHolding({ ...holding, price, rateThb: holding.fxRate });
   const gain = marketValue.minus(holding.cost);
   return (

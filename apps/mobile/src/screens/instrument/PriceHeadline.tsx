@@ -1,6 +1,7 @@
 import type { Instrument } from '@sft/contract';
 import {
   bangkokDay,
+  dec,
   formatDate,
   formatPrice,
   formatTime,
@@ -9,14 +10,17 @@ import {
 } from '@sft/domain';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
+import { useHolding } from '@/api/hooks/instrument-detail';
 import { serverNow } from '@/api/server-clock';
-import { useMarketState, useQuotePart } from '@/api/stream';
+import { useMarketState, usePrice, useQuotePart } from '@/api/stream';
 import { Change, formatUnitPrice, RiskBadge } from '@/components/finance';
 import { TradingSigns } from '@/components/trading';
 import { Badge, Figure, Text } from '@/components/ui';
 import { useLanguage, useT } from '@/i18n';
+import { useIsOnline } from '@/stores/connection';
 
 export function PriceHeadline({ instrument }: { instrument: Instrument }) {
+  const online = useIsOnline();
   return (
     <View className="gap-1.5">
       <View className="flex-row items-start gap-item">
@@ -26,23 +30,29 @@ export function PriceHeadline({ instrument }: { instrument: Instrument }) {
           {instrument.taxType && <Badge tone="link" label={instrument.taxType} />}
         </View>
       </View>
-      {isFundClass(instrument.assetClass) ? (
-        <NavDate instrument={instrument} />
-      ) : (
-        <MarketPhase instrument={instrument} />
-      )}
+      {/* Offline, nobody knows whether the market is still open; the banner dates the price. */}
+      {online &&
+        (isFundClass(instrument.assetClass) ? (
+          <NavDate instrument={instrument} />
+        ) : (
+          <MarketPhase instrument={instrument} />
+        ))}
       <TradingSigns instrument={instrument} />
     </View>
   );
 }
 
+/** Until a quote comes, as when the app opens offline, a holding's saved price stands in. */
 function LastPrice({ instrument }: { instrument: Instrument }) {
-  const quote = useQuotePart(instrument, ({ price, change, previousClose, stale }) => ({
-    price,
-    change,
-    previousClose,
-    stale,
-  }));
+  const holding = useHolding(instrument.id);
+  const quote =
+    usePrice(instrument) ??
+    (holding && {
+      price: holding.price,
+      previousClose: holding.previousClose,
+      change: dec(holding.price).minus(holding.previousClose),
+      stale: true,
+    });
   return (
     <View className="min-h-16 flex-1">
       <Figure fit size="price" tone={quote?.stale === false ? 'ink' : 'ink-quiet'} testID="price">
@@ -76,8 +86,9 @@ function MarketPhase({ instrument }: { instrument: Instrument }) {
   const t = useT();
   const language = useLanguage();
   const market = useMarketState(instrument.assetClass);
-  const quote = useQuotePart(instrument, ({ asOf, stale }) => ({
+  const quote = useQuotePart(instrument, ({ asOf, stale, halted }) => ({
     stale,
+    halted,
     time:
       bangkokDay(new Date(asOf)) === bangkokDay(serverNow())
         ? formatTime(asOf)
@@ -92,7 +103,7 @@ function MarketPhase({ instrument }: { instrument: Instrument }) {
     if (!nextOpen || phase === 'pre_close') return t('instrument.asOf', { time: quote.time });
     return t('instrument.opensAt', { time: formatWeekdayTime(nextOpen, language) });
   };
-  const isLive = phase === 'open' && !quote?.stale;
+  const isLive = phase === 'open' && !quote?.stale && !quote?.halted;
   return (
     <View className="flex-row items-center gap-1.5">
       <View

@@ -13,7 +13,8 @@ const tones = { buy: 'gain', sell: 'loss', auction: 'ink-soft' } as const;
 
 export function RecentTrades({ instrument }: { instrument: Instrument }) {
   const t = useT();
-  const count = useBookPart(instrument, ({ trades }) => Math.min(trades.length, SHOWN_TRADES)) ?? 0;
+  const count = useBookPart(instrument, ({ trades }) => Math.min(trades.length, SHOWN_TRADES));
+  if (count === undefined) return null;
   return (
     <Section title={t('instrument.recentTrades')}>
       {count === 0 ? (

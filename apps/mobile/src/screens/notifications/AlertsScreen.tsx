@@ -3,7 +3,7 @@ import { formatDateTime } from '@sft/domain';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { View } from 'react-native';
 import { useAlerts, useRemoveAlert } from '@/api/hooks/alerts';
-import { formatUnitPrice } from '@/components/finance';
+import { alertText } from '@/components/finance';
 import {
   Avatar,
   Badge,
@@ -25,9 +25,7 @@ function AlertRow({ alert, onRemove }: { alert: Alert; onRemove: () => void }) {
   const navigation = useAppNavigation();
   const { instrument, instrumentId, active, firedAt } = alert;
   const { symbol } = instrument;
-  const condition = t(`notifications.alert_${alert.condition}`, {
-    price: formatUnitPrice(alert.price, instrument.currency),
-  });
+  const condition = alertText(t, alert);
   return (
     <View className="flex-row items-center border-b border-rule">
       <Tap
@@ -36,7 +34,15 @@ function AlertRow({ alert, onRemove }: { alert: Alert; onRemove: () => void }) {
       >
         <Avatar text={symbol} />
         <View className="flex-1">
-          <Text variant="row">{symbol}</Text>
+          <View className="flex-row items-center gap-2">
+            <Text variant="row" numberOfLines={1} className="flex-1">
+              {symbol}
+            </Text>
+            <Badge
+              tone={active ? 'gain' : 'neutral'}
+              label={t(active ? 'notifications.alertActive' : 'notifications.alertInactive')}
+            />
+          </View>
           <Text variant="note" tone="ink-quiet">
             {condition}
           </Text>
@@ -46,10 +52,6 @@ function AlertRow({ alert, onRemove }: { alert: Alert; onRemove: () => void }) {
             </Text>
           ) : null}
         </View>
-        <Badge
-          tone={active ? 'gain' : 'neutral'}
-          label={t(active ? 'notifications.alertActive' : 'notifications.alertInactive')}
-        />
       </Tap>
       <IconButton
         variant="plain"

@@ -1,15 +1,14 @@
 import type { OrderFilter } from '@sft/contract';
 import { useState } from 'react';
 import { useCancelAllOrders, useOrders } from '@/api/hooks/orders';
-import { Banner, Button, ConfirmSheet, showToast } from '@/components/ui';
-import { useFailureText, useT } from '@/i18n';
+import { Button, ConfirmSheet, FailureBanner, showToast } from '@/components/ui';
+import { useT } from '@/i18n';
 import { useIsOnline } from '@/stores/connection';
 import { canCancel } from './order-state';
 
 /** Shows only while some order that matches the filter can be cancelled. */
 export function CancelAll({ filter }: { filter: Pick<OrderFilter, 'side' | 'class' | 'holding'> }) {
   const t = useT();
-  const failureText = useFailureText();
   const online = useIsOnline();
   const [asking, setAsking] = useState(false);
   const cancelAll = useCancelAllOrders();
@@ -51,7 +50,7 @@ export function CancelAll({ filter }: { filter: Pick<OrderFilter, 'side' | 'clas
         busy={cancelAll.isPending}
         onConfirm={confirm}
       >
-        {cancelAll.error && <Banner tone="loss" message={failureText(cancelAll.error)} />}
+        <FailureBanner error={cancelAll.error} />
       </ConfirmSheet>
     </>
   );

@@ -1,6 +1,6 @@
 import { formatMoney, sumOf, ZERO } from '@sft/domain';
 import { View } from 'react-native';
-import { useOrders } from '@/api/hooks/orders';
+import { useOrdersHolding } from '@/api/hooks/orders';
 import { usePortfolio } from '@/api/hooks/portfolio';
 import { DetailRow, EmptyState, Figure, Header, PagedList, Screen, Text } from '@/components/ui';
 import { useT } from '@/i18n';
@@ -13,12 +13,11 @@ export function HeldOrdersScreen() {
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
   const currency = useParams<'HeldOrders'>().currency === 'USD' ? 'USD' : 'THB';
-  const query = useOrders({ holding: currency, state: 'open' });
+  const query = useOrdersHolding(currency);
   const portfolio = usePortfolio();
   const onHold = portfolio.data?.cash.find((cash) => cash.currency === currency)?.onHold;
 
-  // A plan's order holds the plan's cash, which is no part of this balance.
-  const orders = query.data?.pages.flatMap((page) => page.items).filter(({ planId }) => !planId);
+  const orders = query.data?.pages.flatMap((page) => page.items);
   const isComplete = orders && !query.hasNextPage && !query.isFetching && !portfolio.isFetching;
   const byWithdrawals =
     onHold && isComplete

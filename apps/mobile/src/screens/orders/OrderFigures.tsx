@@ -1,7 +1,7 @@
 import type { Order } from '@sft/contract';
 import { formatDate, formatDateTime, formatMoney, isLive, ZERO } from '@sft/domain';
 import { formatUnitPrice, instrumentName, referenceOf } from '@/components/finance';
-import { quantityText } from '@/components/trading';
+import { quantityText, rateText } from '@/components/trading';
 import { DetailRow, Panel, Section } from '@/components/ui';
 import { useLanguage, useT } from '@/i18n';
 import { useAppNavigation } from '@/navigation/hooks';
@@ -75,11 +75,7 @@ export function OrderDetails({ order }: { order: Order }) {
         value={formatMoney(order.fee, order.cashCurrency)}
       />
       {fxRate && (
-        <DetailRow
-          figure
-          label={t('orders.rate')}
-          value={`1 ${currency} = ${formatUnitPrice(fxRate, 'THB')}`}
-        />
+        <DetailRow figure label={t('orders.rate')} value={rateText(order.cashCurrency, fxRate)} />
       )}
       {navDate && <DetailRow label={t('ticket.navDate')} value={formatDate(navDate, language)} />}
       {settlementDate && (

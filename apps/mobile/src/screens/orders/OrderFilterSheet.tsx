@@ -1,6 +1,7 @@
 import type { OrderFilter } from '@sft/contract';
 import { ASSET_CLASSES } from '@sft/domain';
 import { View } from 'react-native';
+import { sideOptions } from '@/components/trading';
 import { Button, Chip, Sheet, Text, type Option } from '@/components/ui';
 import { useT } from '@/i18n';
 
@@ -24,10 +25,7 @@ export function OrderFilterSheet({ open, onClose, value, onChange }: OrderFilter
     >
       <Choice
         label={t('orders.side')}
-        options={(['buy', 'sell'] as const).map((side) => ({
-          value: side,
-          label: t(`orders.${side}`),
-        }))}
+        options={sideOptions(t)}
         value={value.side}
         onChange={(side) => onChange({ ...value, side })}
       />

@@ -1,16 +1,9 @@
 import type { Order } from '@sft/contract';
-import {
-  bangkokDay,
-  formatDate,
-  formatMoney,
-  formatTime,
-  formatWeekdayTime,
-  ZERO,
-} from '@sft/domain';
+import { bangkokDay, formatDate, formatMoney, formatTime, formatWeekdayTime } from '@sft/domain';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { storeOrder } from '@/api/order-cache';
-import { quantityText, termsText } from '@/components/trading';
+import { fillText, SIDE_LOOKS, termsText } from '@/components/trading';
 import { Badge, Figure, Tap, Text } from '@/components/ui';
 import { useLanguage, useT } from '@/i18n';
 import { useAppNavigation } from '@/navigation/hooks';
@@ -31,16 +24,14 @@ export const OrderRow = memo(function OrderRow({ order, previousAt, showHold }: 
   const language = useLanguage();
   const navigation = useAppNavigation();
   const state = stateOf(order);
-  const { side, createdAt, filledQty, sendAt } = order;
+  const { side, createdAt, sendAt } = order;
 
   const notes = [
     order.planId && t('orders.byPlan'),
     state === 'queued' &&
       sendAt &&
       t('orders.sendsAt', { time: formatWeekdayTime(sendAt, language) }),
-    state !== 'filled' &&
-      ZERO.lt(filledQty) &&
-      t('orders.filledSoFar', { size: quantityText(t, order, filledQty) }),
+    fillText(t, order),
   ].filter(Boolean);
 
   return (
@@ -59,7 +50,7 @@ export const OrderRow = memo(function OrderRow({ order, previousAt, showHold }: 
         }}
       >
         <View className="flex-row items-center gap-2">
-          <Text variant="row" tone={side === 'buy' ? 'gain' : 'loss'}>
+          <Text variant="row" tone={SIDE_LOOKS[side].ink}>
             {t(`orders.${side}`)}
           </Text>
           <Text variant="row" numberOfLines={1} className="flex-1">

@@ -10,7 +10,7 @@ import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTi
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { View } from 'react-native';
-import { countOf, quantityText, termsText } from '@/components/trading';
+import { countOf, fillText, orderText, quantityText, termsText } from '@/components/trading';
 import { Icon, statusTones, Text, type IconGlyph } from '@/components/ui';
 import { useFailureText, useLanguage, useT } from '@/i18n';
 import { stateOf, toneOfState, type OrderState } from './order-state';
@@ -40,7 +40,8 @@ export function StatusHeadline({ order }: { order: Order }) {
   const explanation =
     reason && !isLive(order.status)
       ? failureText(reason)
-      : t(`orders.why_${state}`, {
+      : (state === 'filled' && fillText(t, order)) ||
+        t(`orders.why_${state}`, {
           time: sendAt ? formatWeekdayTime(sendAt, language) : '',
           date: navDate ? formatDate(navDate, language) : '',
           terms: termsText(t, order, { ...order, ...pendingAmend }),
@@ -55,7 +56,7 @@ export function StatusHeadline({ order }: { order: Order }) {
         {t(`orders.state_${state}`)}
       </Text>
       <Text variant="row" className="text-center">
-        {`${t(`orders.${order.side}`)} ${order.symbol} · ${termsText(t, order, order)}`}
+        {orderText(t, order, order)}
       </Text>
       <Text variant="note" tone="ink-quiet" className="max-w-80 text-center">
         {explanation}

@@ -1,5 +1,6 @@
 import type { Order } from '@sft/contract';
-import { isLive, ZERO } from '@sft/domain';
+import { CLASS_RULES, isLive, ZERO } from '@sft/domain';
+import { countOf } from '@/components/trading';
 import type { StatusTone } from '@/components/ui';
 
 const TONES = {
@@ -38,4 +39,13 @@ export function canAmend(order: Order): boolean {
   const state = stateOf(order);
   const isResting = state === 'open' || state === 'partially_filled';
   return isResting && order.type === 'limit' && order.planId === null;
+}
+
+/** The ticket that would place a rejected order again, or null. */
+export function ticketToRetry(order: Order) {
+  const { status, planId, instrumentId, side, quantity, amount, limitPrice } = order;
+  if (status !== 'rejected' || planId) return null;
+  const isByAmount = CLASS_RULES[order.assetClass].entry === 'amount';
+  const size = isByAmount ? amount : quantity && countOf(order, quantity).toString();
+  return { instrumentId, side, size: size ?? undefined, price: limitPrice ?? undefined };
 }
