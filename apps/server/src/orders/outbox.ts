@@ -6,13 +6,15 @@ import type { OrderRow } from './schema';
 export const MAX_CLAIM = 1000;
 
 // Older orders go first, which also puts cancels ahead of a backlog of new orders.
+// A limit hidden from the planner makes it walk the index, which forgets deleted rows. A bitmap scan
+// would visit every row claimed since the last vacuum.
 const CLAIM = `
   with claimed as (
     delete from outbox where ctid = any(array(
       select ctid from outbox
       where asset_class = $1
         and exists (select from venue_leases where asset_class = $1 and epoch = $2)
-      order by order_id, kind limit ${MAX_CLAIM} for update skip locked
+      order by order_id, kind limit (select ${MAX_CLAIM}) for update skip locked
     ))
     returning order_id, kind, command
   )
