@@ -1,6 +1,6 @@
 // A server feature may import only the index of a feature in an earlier tier.
 const TIERS = [
-  ['database', 'clock'],
+  ['database', 'clock', 'parsing'],
   ['events', 'http'],
   ['secrets', 'throttle'],
   ['ledger', 'catalog', 'auth', 'staff', 'notifications', 'venues', 'bank', 'disclosures'],

@@ -4,6 +4,7 @@ import websocket from '@fastify/websocket';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
+import { compiled } from '../parsing';
 import { ApiError } from './api-error';
 import { replyWithError } from './errors';
 
@@ -28,7 +29,7 @@ export async function createApp(log: FastifyBaseLogger, trustedProxies?: string)
   });
 
   app.setValidatorCompiler<ZodType>(({ schema, httpPart }) => (input: unknown) => {
-    const result = schema.safeParse(input ?? {}, { reportInput: true });
+    const result = compiled(schema).safeParse(input ?? {}, { reportInput: true });
     if (!result.success) {
       // A malformed id names nothing.
       return { error: httpPart === 'params' ? new ApiError(404, 'not_found') : result.error };
@@ -39,7 +40,7 @@ export async function createApp(log: FastifyBaseLogger, trustedProxies?: string)
   app.setSerializerCompiler<ZodType>(
     ({ schema }) =>
       (reply) =>
-        JSON.stringify(schema.parse(reply)),
+        JSON.stringify(compiled(schema).parse(reply)),
   );
 
   // Many clients send the JSON content type on a POST that has no body.

@@ -11,6 +11,7 @@ import {
   type PlatformRequestType,
 } from '@sft/contract/protocols';
 import type { Logger } from 'pino';
+import { compiled } from '../parsing';
 import { VenueFailure } from './failure';
 import type { VenueTransport } from './transport';
 
@@ -91,7 +92,7 @@ export function openSession(options: SessionOptions) {
     if (!items) return skip(frame);
     for (const item of items) {
       if (state !== 'open') return;
-      const message = fromPlatformSchema.safeParse(item);
+      const message = compiled(fromPlatformSchema).safeParse(item);
       if (message.success) dispatch(message.data);
       else skip(JSON.stringify(item));
     }
