@@ -15,19 +15,23 @@ export function searchable(text: string): string {
     .replace(/[\u0e47-\u0e4c]|[^\p{L}\p{M}\p{N}&]/gu, '');
 }
 
+/** One string for each instrument, and places in it: a search reads thousands of them. */
 export function searchTextOf(instrument: Instrument) {
   const { name, nameTh, fundHouse, fundHouseTh, sector, sectorTh, taxType } = instrument;
-  const symbol = searchable(instrument.symbol);
-  const names = [name, nameTh].map(searchable).join('\n');
   const labels = [fundHouse, fundHouseTh, sector, sectorTh, taxType].filter(
     (text) => text !== null,
   );
+  const symbol = searchable(instrument.symbol);
+  const nameEnd = symbol.length + 1 + searchable(name).length;
+  const nameThEnd = nameEnd + 1 + searchable(nameTh).length;
+  const lengthPastOpener = (text: string) => searchable(text.replace(NAME_OPENERS, '')).length;
   return {
+    all: [instrument.symbol, name, nameTh, ...labels].map(searchable).join('\n'),
     exactSymbol: instrument.symbol.toLowerCase(),
-    symbol,
-    nameStarts: [name, nameTh].map((text) => searchable(text.replace(NAME_OPENERS, ''))),
-    names,
-    all: [symbol, names, ...labels.map(searchable)].join('\n'),
+    symbolEnd: symbol.length,
+    nameStart: nameEnd - lengthPastOpener(name),
+    nameThStart: nameThEnd - lengthPastOpener(nameTh),
+    nameThEnd,
   };
 }
 
@@ -42,14 +46,18 @@ export function searchTermsOf(typed: string) {
 export type SearchText = ReturnType<typeof searchTextOf>;
 export type SearchTerms = ReturnType<typeof searchTermsOf>;
 
+export const RANKS = 7;
+
 /** Lower is better; null is no match. */
 export function rankOf(text: SearchText, { exact, phrase, words }: SearchTerms): number | null {
   if (exact === '') return 0;
-  if (words.length === 0 || !words.every((word) => text.all.includes(word))) return null;
-  if (text.exactSymbol === exact) return 0;
-  if (text.symbol === phrase) return 1;
-  if (text.symbol.startsWith(phrase)) return 2;
-  if (text.nameStarts.some((name) => name.startsWith(phrase))) return 3;
-  if (text.symbol.includes(phrase)) return 4;
-  return text.names.includes(phrase) ? 5 : 6;
+  if (words.length === 0) return null;
+  const { all, symbolEnd } = text;
+  const at = all.indexOf(phrase);
+  if (at < 0) return words.every((word) => all.includes(word)) ? 6 : null;
+  if (at === 0 && phrase.length < symbolEnd) return 2;
+  if (at === 0) return text.exactSymbol === exact ? 0 : 1;
+  if (all.startsWith(phrase, text.nameStart) || all.startsWith(phrase, text.nameThStart)) return 3;
+  if (at < symbolEnd) return 4;
+  return at < text.nameThEnd ? 5 : 6;
 }

@@ -3,7 +3,7 @@ import type { AssetClass } from '@sft/domain';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import { pageFrom, readCursor } from '../http';
-import { rankOf, type SearchText, searchTermsOf, searchTextOf } from './matching';
+import { rankOf, RANKS, type SearchText, searchTermsOf, searchTextOf } from './matching';
 
 const GRAM_LENGTH = 3;
 const MAX_REMEMBERED_MATCHES = 500_000;
@@ -14,11 +14,10 @@ interface Entry {
   position: number;
 }
 
-/** `order` is the rank and then the position, as one number; a cursor is the last one served. */
-interface Match {
-  instrument: Instrument;
-  order: number;
-}
+/** A rank and then a position, as one small number. A cursor is the last one served. */
+type Match = number;
+
+const POSITIONS = 2 ** 24;
 
 type Filters = Omit<InstrumentQuery, 'cursor' | 'limit'>;
 
@@ -27,25 +26,23 @@ const gramsOf = (text: string) =>
     text.slice(at, at + GRAM_LENGTH),
   );
 
-function passes(instrument: Instrument, filters: Filters): boolean {
-  const { class: classes, riskLevel, taxSaving, ids } = filters;
+function testFor(filters: Filters): (instrument: Instrument) => boolean {
+  const { class: classes, riskLevel, taxSaving } = filters;
   const house = filters.fundHouse?.trim().toLowerCase();
-  return (
+  return (instrument) =>
     (!classes?.length || classes.includes(instrument.assetClass)) &&
     (riskLevel === undefined || instrument.riskLevel === riskLevel) &&
     (taxSaving === undefined || (instrument.assetClass === 'tax_fund') === taxSaving) &&
     (!house ||
       instrument.fundHouse?.toLowerCase() === house ||
-      instrument.fundHouseTh?.toLowerCase() === house) &&
-    (!ids || ids.includes(instrument.id))
-  );
+      instrument.fundHouseTh?.toLowerCase() === house);
 }
 
-function indexAfter(matches: Match[], order: number): number {
+function indexAfter(matches: Match[], last: Match): number {
   let [low, high] = [0, matches.length];
   while (low < high) {
     const middle = (low + high) >> 1;
-    if ((matches[middle]?.order ?? Infinity) <= order) low = middle + 1;
+    if ((matches[middle] ?? Infinity) <= last) low = middle + 1;
     else high = middle;
   }
   return low;
@@ -72,7 +69,10 @@ export function createSearch(instruments: readonly Instrument[]) {
 
   /** A match has every gram of every word, so the rarest gram's holders are enough to try. */
   function candidates(words: string[], ids: string[] | undefined): Entry[] {
-    if (ids) return [...new Set(ids)].flatMap((id) => entryById.get(id) ?? []);
+    if (ids) {
+      const named = [...new Set(ids)].flatMap((id) => entryById.get(id) ?? []);
+      return named.sort((a, b) => a.position - b.position);
+    }
     return words
       .flatMap(gramsOf)
       .map((gram) => entriesByGram.get(gram) ?? [])
@@ -81,12 +81,14 @@ export function createSearch(instruments: readonly Instrument[]) {
 
   function findMatches(filters: Filters): Match[] {
     const terms = searchTermsOf(filters.q ?? '');
-    const matches: Match[] = [];
+    const passes = testFor(filters);
+    // Candidates come in the catalog's order, so each rank is in order without a sort.
+    const byRank = Array.from({ length: RANKS }, (): Match[] => []);
     for (const { instrument, text, position } of candidates(terms.words, filters.ids)) {
-      const rank = passes(instrument, filters) ? rankOf(text, terms) : null;
-      if (rank !== null) matches.push({ instrument, order: rank * 2 ** 32 + position });
+      const rank = passes(instrument) ? rankOf(text, terms) : null;
+      if (rank !== null) byRank[rank]?.push(rank * POSITIONS + position);
     }
-    return matches.sort((a, b) => a.order - b.order);
+    return new Array<Match>().concat(...byRank);
   }
 
   // The searches with the most matches (a tab, a first letter) are also the ones most repeated.
@@ -109,8 +111,9 @@ export function createSearch(instruments: readonly Instrument[]) {
       const matches = remembered.memo(JSON.stringify(filters), { context: filters });
       const start = indexAfter(matches, readCursor(cursor, z.int()) ?? -1);
       const found = matches.slice(start, start + limit + 1);
-      const { rows, nextCursor } = pageFrom(found, limit, ({ order }) => order);
-      return { items: rows.map(({ instrument }) => instrument), total: matches.length, nextCursor };
+      const { rows, nextCursor } = pageFrom(found, limit, (match) => match);
+      const items = rows.flatMap((match) => instruments[match % POSITIONS] ?? []);
+      return { items, total: matches.length, nextCursor };
     },
 
     fundHouses(classes: readonly AssetClass[]): FundHouse[] {
