@@ -22,7 +22,7 @@ const SAVE_EVERY_MS = 15_000;
 export interface QuoteEvents {
   /** Every price that a venue sends, before any conflation. */
   tick: [instrumentId: string, price: string];
-  /** Something in the instrument's quote has changed. */
+  /** More than a tick has changed the instrument's quote. */
   quote: [instrumentId: string];
   book: [instrumentId: string];
   market: [state: MarketState];

@@ -20,7 +20,7 @@ export interface Price {
 export interface PriceListeners {
   /** Every accepted tick. */
   onTick(instrumentId: string, price: string): void;
-  /** Anything about the instrument's quote has changed. */
+  /** More than a tick has changed the instrument's quote. */
   onChange(instrumentId: string): void;
 }
 
@@ -31,11 +31,6 @@ export function createPrices({ onTick, onChange }: PriceListeners) {
   const prices = new Map<string, Price>();
   const references = new Map<string, Reference>();
   const unsaved = new Set<Price>();
-
-  function announce(entry: Price) {
-    entry.announcedAsOfMs = entry.asOfMs;
-    onChange(entry.instrumentId);
-  }
 
   return {
     get: (instrumentId: string) => prices.get(instrumentId),
@@ -57,13 +52,15 @@ export function createPrices({ onTick, onChange }: PriceListeners) {
         prices.set(instrumentId, entry);
       }
       if (entry.tickAtMs !== null && atMs < entry.tickAtMs) return;
+      const isOnlyATick = entry.tickAtMs !== null && entry.previousClose === previousClose;
       entry.asOfMs = entry.tickAtMs === null ? atMs : Math.max(entry.asOfMs, atMs);
       entry.tickAtMs = atMs;
       entry.price = price;
       entry.previousClose = previousClose;
       unsaved.add(entry);
+      entry.announcedAsOfMs = entry.asOfMs;
       onTick(instrumentId, price);
-      announce(entry);
+      if (!isOnlyATick) onChange(instrumentId);
     },
 
     confirm(instrumentIds: Iterable<string>, atMs: number): void {
@@ -71,7 +68,9 @@ export function createPrices({ onTick, onChange }: PriceListeners) {
         const entry = prices.get(instrumentId);
         if (!entry || atMs <= entry.asOfMs) continue;
         entry.asOfMs = atMs;
-        if (atMs - entry.announcedAsOfMs >= ANNOUNCE_CONFIRMED_MS) announce(entry);
+        if (atMs - entry.announcedAsOfMs < ANNOUNCE_CONFIRMED_MS) continue;
+        entry.announcedAsOfMs = atMs;
+        onChange(instrumentId);
       }
     },
 

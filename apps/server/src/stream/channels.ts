@@ -1,13 +1,8 @@
 import type { StreamEvent } from '@sft/contract';
+import { type Bytes, encode } from './outlet';
 
 /** One instrument's quote or book, shared by everyone who subscribes to it. */
-export interface Channel {
-  id: string;
-  /** The step of the shared counter at which it last changed. */
-  changedAt: number;
-  /** Its present state, serialised when first needed after a change. Empty when it has none. */
-  bytes(): Buffer;
-}
+export type Channel = number;
 
 export interface ChannelSource {
   eventOf(id: string): StreamEvent | undefined;
@@ -15,53 +10,72 @@ export interface ChannelSource {
   open?(id: string): () => void;
 }
 
-export const encode = (event: StreamEvent): Buffer => Buffer.from(JSON.stringify(event));
+export type Channels = ReturnType<ReturnType<typeof createBoard>['channelsFrom']>;
 
-const NOTHING = Buffer.alloc(0);
+/**
+ * What has changed in every channel. Each flush looks at all of a client's channels, so their state
+ * lies in flat arrays, which stay in the processor's cache.
+ */
+export function createBoard() {
+  let step = 0;
+  const changedAt: number[] = [];
+  /** Serialised when first needed after a change. Empty when there is nothing to tell. */
+  const encoded: (Bytes | undefined)[] = [];
+  const readers: (() => StreamEvent | undefined)[] = [];
 
-export type Channels = ReturnType<typeof createChannels>;
+  function encodeAnew(channel: Channel) {
+    const event = readers[channel]?.();
+    return (encoded[channel] = event ? encode(event) : '');
+  }
 
-export function createChannels(source: ChannelSource, counter: { step: number }) {
-  const channels = new Map<string, ReturnType<typeof openChannel>>();
+  function channelsFrom(source: ChannelSource) {
+    // An entry stays once made: there is at most one for each instrument.
+    const entries = new Map<string, { channel: Channel; followers: number; close?(): void }>();
 
-  function openChannel(id: string) {
-    let encoded: Buffer | undefined;
+    function entryOf(id: string) {
+      if (!entries.has(id)) {
+        entries.set(id, { channel: changedAt.push(0) - 1, followers: 0 });
+        readers.push(() => source.eventOf(id));
+      }
+      return entries.get(id)!;
+    }
+
     return {
-      id,
-      changedAt: 0,
-      subscribers: 0,
-      close: source.open?.(id),
-      bytes() {
-        if (encoded) return encoded;
-        const event = source.eventOf(id);
-        return (encoded = event ? encode(event) : NOTHING);
+      join(id: string): Channel {
+        const entry = entryOf(id);
+        if (entry.followers++ === 0) entry.close = source.open?.(id);
+        // What was serialised may have gone stale since, with no change to tell of it.
+        encoded[entry.channel] = undefined;
+        return entry.channel;
       },
-      forget: () => void (encoded = undefined),
+
+      leave(id: string): void {
+        const entry = entryOf(id);
+        if (--entry.followers === 0) entry.close?.();
+      },
+
+      markChanged(id: string): void {
+        const entry = entries.get(id);
+        if (!entry?.followers) return;
+        changedAt[entry.channel] = ++step;
+        encoded[entry.channel] = undefined;
+      },
     };
   }
 
   return {
-    join(id: string): Channel {
-      const channel = channels.get(id) ?? openChannel(id);
-      channels.set(id, channel);
-      channel.subscribers++;
-      // What was serialised may have gone stale since, with no change to tell of it.
-      channel.forget();
-      return channel;
-    },
-
-    leave(id: string): void {
-      const channel = channels.get(id);
-      if (!channel || --channel.subscribers > 0) return;
-      channels.delete(id);
-      channel.close?.();
-    },
-
-    markChanged(id: string): void {
-      const channel = channels.get(id);
-      if (!channel) return;
-      channel.changedAt = ++counter.step;
-      channel.forget();
+    channelsFrom,
+    /** Rises with every change. */
+    step: () => step,
+    /** The present state of those channels that changed after the step given. */
+    changesOf(channels: readonly Channel[], afterStep: number): Bytes[] {
+      const events: Bytes[] = [];
+      for (const channel of channels) {
+        if (changedAt[channel]! <= afterStep) continue;
+        const event = encoded[channel] ?? encodeAnew(channel);
+        if (event !== '') events.push(event);
+      }
+      return events;
     },
   };
 }

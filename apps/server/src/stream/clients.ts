@@ -1,8 +1,7 @@
 import type { StreamEvent } from '@sft/contract';
 import type { WebSocket } from 'ws';
 import type { InvestorPrincipal } from '../http';
-import { encode } from './channels';
-import type { Outlet } from './outlet';
+import { type Bytes, encode, type Outlet } from './outlet';
 
 export interface Client {
   socket: WebSocket;
@@ -36,7 +35,7 @@ export function createClients() {
 
     /** Each user's events go out at once, in order, in one frame. */
     tell(events: readonly (readonly [userId: string, event: StreamEvent])[]): void {
-      const frames = new Map<string, Buffer[]>();
+      const frames = new Map<string, Bytes[]>();
       for (const [userId, event] of events) {
         if (!byUser.has(userId)) continue;
         const frame = frames.get(userId) ?? [];

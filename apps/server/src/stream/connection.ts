@@ -8,10 +8,9 @@ import {
 import type { WebSocket } from 'ws';
 import type { z } from 'zod';
 import type { InvestorPrincipal } from '../http';
-import { encode } from './channels';
 import type { Client, Clients } from './clients';
 import type { MarketData, Subscription } from './market-data';
-import type { Outlet } from './outlet';
+import { encode, type Outlet } from './outlet';
 
 export const MAX_MESSAGES_PER_BEAT = 300;
 export const MAX_CONNECTIONS_PER_USER = 10;

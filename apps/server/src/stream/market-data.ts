@@ -1,18 +1,17 @@
 import type { Catalog } from '../catalog';
 import type { Quotes } from '../quotes';
-import { type Channel, type Channels, createChannels } from './channels';
+import { type Channel, type Channels, createBoard } from './channels';
 import type { Outlet } from './outlet';
 
 /** As seldom as keeps a price under 150 ms old on arrival: the cost is per frame, not per quote. */
-const FLUSH_EVERY_MS = 120;
+const FLUSH_EVERY_MS = 130;
 /** Clients take turns, so that no flush keeps the event loop from an order for long. */
-const TURNS = 12;
+const TURNS = 13;
 const TURN_MS = FLUSH_EVERY_MS / TURNS;
 
 interface Subscriber {
   send: Outlet;
-  quotes: Channel[];
-  books: Channel[];
+  channels: Channel[];
   flushedAt: number;
 }
 
@@ -26,72 +25,75 @@ export type MarketData = ReturnType<typeof createMarketData>;
 
 /** Conflated quotes and books: each client gets the latest of whatever changed, once per flush. */
 export function createMarketData({ quotes, catalog }: { quotes: Quotes; catalog: Catalog }) {
-  const counter = { step: 0 };
-  const quoteChannels = createChannels(
-    {
-      eventOf(id) {
-        const quote = quotes.get(id);
-        return quote && { type: 'quote', quote };
-      },
+  const board = createBoard();
+  const quoteChannels = board.channelsFrom({
+    eventOf(id) {
+      const quote = quotes.get(id);
+      return quote && { type: 'quote', quote };
     },
-    counter,
-  );
-  const bookChannels = createChannels(
-    {
-      open: (id) => quotes.watchBook(catalog.require(id)),
-      eventOf(id) {
-        const book = quotes.bookOf(id);
-        return book && { type: 'book', book };
-      },
+  });
+  const tickChannels = board.channelsFrom({
+    eventOf(instrumentId) {
+      const quote = quotes.get(instrumentId);
+      if (!quote) return undefined;
+      const { price, change, asOf, stale } = quote;
+      return { type: 'quote', quote: { instrumentId, price, change, asOf, stale } };
     },
-    counter,
-  );
-  quotes.changes.on('quote', quoteChannels.markChanged);
+  });
+  const bookChannels = board.channelsFrom({
+    open: (id) => quotes.watchBook(catalog.require(id)),
+    eventOf(id) {
+      const book = quotes.bookOf(id);
+      return book && { type: 'book', book };
+    },
+  });
+  quotes.changes.on('tick', tickChannels.markChanged);
+  quotes.changes.on('quote', (id) => {
+    quoteChannels.markChanged(id);
+    tickChannels.markChanged(id);
+  });
   quotes.changes.on('book', bookChannels.markChanged);
 
   const turns = Array.from({ length: TURNS }, () => new Set<Subscriber>());
   let joined = 0;
   let timer: NodeJS.Timeout | undefined;
 
-  function collect(channels: Channel[], changedAfter: number, events: Buffer[]) {
-    for (const channel of channels) {
-      if (channel.changedAt <= changedAfter) continue;
-      const bytes = channel.bytes();
-      if (bytes.length > 0) events.push(bytes);
-    }
-  }
-
   function flush(subscriber: Subscriber) {
-    if (subscriber.flushedAt === counter.step) return;
-    const events: Buffer[] = [];
-    collect(subscriber.quotes, subscriber.flushedAt, events);
-    collect(subscriber.books, subscriber.flushedAt, events);
-    subscriber.flushedAt = counter.step;
-    subscriber.send(events);
+    const { channels, flushedAt } = subscriber;
+    subscriber.flushedAt = board.step();
+    if (subscriber.flushedAt !== flushedAt) subscriber.send(board.changesOf(channels, flushedAt));
   }
 
-  /** Joins before it leaves, so that a channel in both lists stays open. */
-  function replace(channels: Channels, held: Channel[], ids: string[], events: Buffer[]) {
-    const before = new Map(held.map((channel) => [channel.id, channel]));
+  /** Makes `held` the channels of these ids, and gives those that are new. */
+  function replace(channels: Channels, held: Map<string, Channel>, ids: string[]): Channel[] {
     const wanted = new Set(ids.filter((id) => catalog.get(id)));
-    const added = [...wanted].filter((id) => !before.has(id)).map(channels.join);
-    for (const { id } of held) if (!wanted.has(id)) channels.leave(id);
-    collect(added, -1, events);
-    return [...held.filter(({ id }) => wanted.has(id)), ...added];
+    for (const id of held.keys()) if (!wanted.has(id) && held.delete(id)) channels.leave(id);
+    return [...wanted]
+      .filter((id) => !held.has(id))
+      .map((id) => {
+        const channel = channels.join(id);
+        held.set(id, channel);
+        return channel;
+      });
   }
 
   return {
     subscribe(send: Outlet): Subscription {
-      const subscriber: Subscriber = { send, quotes: [], books: [], flushedAt: counter.step };
+      const subscriber: Subscriber = { send, channels: [], flushedAt: board.step() };
+      const [heldQuotes, heldTicks, heldBooks] = [new Map(), new Map(), new Map()];
       const turn = turns[joined++ % TURNS];
       turn?.add(subscriber);
 
       function follow(quoteIds: string[], bookIds: string[]) {
         flush(subscriber);
-        const events: Buffer[] = [];
-        subscriber.quotes = replace(quoteChannels, subscriber.quotes, quoteIds, events);
-        subscriber.books = replace(bookChannels, subscriber.books, bookIds, events);
-        send(events);
+        const added = [
+          ...replace(quoteChannels, heldQuotes, quoteIds),
+          ...replace(bookChannels, heldBooks, bookIds),
+        ];
+        replace(tickChannels, heldTicks, quoteIds);
+        // A tick follows its whole quote, whose price may be older.
+        subscriber.channels = [heldQuotes, heldTicks, heldBooks].flatMap((held) => [...held.values()]);
+        send(board.changesOf(added, -1));
       }
 
       return {

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { expect, onTestFinished, test } from 'vitest';
 import { WebSocket, WebSocketServer } from 'ws';
-import { outletOf } from './outlet';
+import { encode, outletOf } from './outlet';
 
 test('a client reads frames on either side of each header size', async () => {
   const server = new WebSocketServer({ host: '127.0.0.1', port: 0 });
@@ -17,7 +17,7 @@ test('a client reads frames on either side of each header size', async () => {
 
   for (const length of [125, 126, 65_535, 65_536]) {
     const events = ['ก', 'x'.repeat(length - 10)];
-    send(events.map((event) => Buffer.from(JSON.stringify(event))));
+    send(events.map(encode));
     const [frame, isBinary] = await once(client, 'message');
     expect([frame.length, isBinary, JSON.parse(String(frame))]).toEqual([length, false, events]);
   }

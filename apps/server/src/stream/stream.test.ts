@@ -45,6 +45,25 @@ test('a subscriber gets the present quote and book, then only what it follows', 
   expect(standin.backend.quotes.bookOf(aot)).toBeUndefined();
 });
 
+test('a tick comes alone, and a new close or sign brings the whole quote', async () => {
+  const instrumentId = standin.idOf('PTT');
+  const app = await connect(await signIn(), { type: 'subscribe', quotes: [instrumentId] });
+  const heard = () => app.of('quote').map(({ quote }) => quote);
+  const merged = () => Object.assign({}, ...heard());
+  await expect.poll(heard).toEqual([standin.backend.quotes.get(instrumentId)]);
+
+  await standin.sandbox.sendQuote({ body: { symbol: 'PTT', price: '20.5' } });
+  await expect
+    .poll(() => heard().at(-1))
+    .toEqual({ instrumentId, price: '20.5', change: '0.5', asOf: merged().asOf, stale: false });
+
+  await standin.sandbox.sendQuote({ body: { symbol: 'PTT', price: '21', previousClose: '22' } });
+  await standin.sandbox.setSigns({ body: { symbol: 'PTT', signs: ['XD'] } });
+  await standin.sandbox.sendQuote({ body: { symbol: 'PTT', price: '20' } });
+  await expect.poll(merged).toMatchObject({ price: '20', change: '-2', signs: ['XD'] });
+  expect(merged()).toEqual(standin.backend.quotes.get(instrumentId));
+});
+
 test("order updates and notifications reach their owner and nobody else's phone", async () => {
   const owner = await standin.newInvestor();
   const [own, other] = [

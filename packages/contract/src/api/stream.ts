@@ -35,12 +35,16 @@ export const streamRequestSchema = z.discriminatedUnion('type', [
 
 export type StreamRequest = z.input<typeof streamRequestSchema>;
 
+/** The part of a quote that moves with each trade. */
+export type Tick = Pick<Quote, 'instrumentId' | 'price' | 'change' | 'asOf' | 'stale'>;
+
 export type StreamEvent =
   /** Answers the first `auth`. A `market_state` for each asset class follows in the same frame. */
   | { type: 'ready'; now: string }
   /** Sent every STREAM_HEARTBEAT_MS, and when the server's clock jumps. */
   | { type: 'heartbeat'; now: string }
-  | { type: 'quote'; quote: Quote }
+  /** Whole after `subscribe`, and whenever more than the tick has changed. */
+  | { type: 'quote'; quote: Quote | Tick }
   | { type: 'book'; book: Book }
   | { type: 'market_state'; market: MarketState }
   /** Keep the order with the higher `version`. Its cash and holding may have changed too. */

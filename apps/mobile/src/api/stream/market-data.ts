@@ -1,4 +1,4 @@
-import type { Book, MarketState, Quote } from '@sft/contract';
+import type { Book, MarketState, Quote, Tick } from '@sft/contract';
 import { isQuoteStale, type AssetClass } from '@sft/domain';
 import { create } from 'zustand';
 import { serverNow } from '../server-clock';
@@ -27,14 +27,14 @@ function hasGoneStale(quote: Quote): boolean {
   return isQuoteStale({ asOf: quote.asOf, assetClass, phase }, serverNow());
 }
 
-export function storeQuotes(incoming: readonly Quote[]): void {
+export function storeQuotes(incoming: readonly (Quote | Tick)[]): void {
   if (incoming.length === 0) return;
   const quotes = { ...useMarketData.getState().quotes };
   for (const quote of incoming) {
     const known = quotes[quote.instrumentId];
     // A slow poll can arrive after the stream is back.
     if (known && Date.parse(known.asOf) > Date.parse(quote.asOf)) continue;
-    quotes[quote.instrumentId] = quote;
+    quotes[quote.instrumentId] = 'previousClose' in quote ? quote : known && { ...known, ...quote };
   }
   useMarketData.setState({ quotes });
 }

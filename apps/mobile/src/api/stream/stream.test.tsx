@@ -54,6 +54,7 @@ test('a tick draws the price again and not its row, and a price greys after 60 s
   expect(mockDrawn).not.toContain('PTT');
 
   const quote = () => useMarketData.getState().quotes[instrumentId];
+  expect(quote()).toMatchObject({ price: '20.5', previousClose: '20', ceiling: '26' });
   const ageBy = (ms: number) => {
     setServerTime(new Date(Date.parse(quote().asOf) + ms).toISOString());
     greyOldQuotes();
