@@ -22,7 +22,7 @@ const inLedger = (change: (books: Books) => Partial<Books>): PlantedBug => ({
 export const PLANTED_BUGS = {
   'forgets-keys': {
     inServer({ keys }) {
-      keys.record = async () => {};
+      keys.record = () => {};
     },
   },
   'books-repeated-fills': {

@@ -20,32 +20,13 @@ export const accountChanged = defineTopic<string>('account');
 export type UserRow = typeof users.$inferSelect;
 export type AccountChanges = Partial<Omit<UserRow, 'id' | 'createdAt'>>;
 
-/** What decides whether a user may trade or move money. */
-export type AccountState = Pick<
-  UserRow,
-  | 'id'
-  | 'kycStatus'
-  | 'atsStatus'
-  | 'mandateRef'
-  | 'bankCode'
-  | 'accountMasked'
-  | 'riskLevel'
-  | 'riskScoredAt'
-  | 'suspended'
-  | 'deletionRequestedAt'
-  | 'language'
->;
-
-const STATES = `
-  select id, kyc_status as "kycStatus", ats_status as "atsStatus", mandate_ref as "mandateRef",
-    bank_code as "bankCode", account_masked as "accountMasked", risk_level as "riskLevel",
-    risk_scored_at as "riskScoredAt", suspended, deletion_requested_at as "deletionRequestedAt", language
-  from users where id = any($1::uuid[])`;
-
 /** One query for the whole batch. An unknown id is left out. */
-export async function readStates(session: Session, userIds: Iterable<string>) {
-  const rows = await session.query<AccountState>(STATES, [[...userIds]]);
-  return new Map(rows.map((row) => [row.id, row]));
+export async function readLanguages(session: Session, userIds: Iterable<string>) {
+  const rows = await session.query<Pick<UserRow, 'id' | 'language'>>(
+    'select id, language from users where id = any($1::uuid[])',
+    [[...userIds]],
+  );
+  return new Map(rows.map(({ id, language }) => [id, language]));
 }
 
 export const riskProfileFrom = (answers: AnswerScore[], now: Date) => ({
@@ -71,6 +52,7 @@ export function createAccounts({ database, clock, events }: Foundation) {
   const select = (session: Session, userId: string) =>
     session.orm.select().from(users).where(eq(users.id, userId));
 
+  const find = async (session: Session, userId: string) => (await select(session, userId)).at(0);
   const read = async (session: Session, userId: string) => found(await select(session, userId));
 
   async function findByContact({ kind, address }: Contact): Promise<UserRow | undefined> {
@@ -79,6 +61,7 @@ export function createAccounts({ database, clock, events }: Foundation) {
   }
 
   return {
+    find,
     read,
     findByContact,
     /** Holds the row until `tx` ends. */

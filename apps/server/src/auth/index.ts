@@ -3,7 +3,7 @@ import { idSchema, type KycStatus, type Language } from '@sft/contract';
 import { maskAccountNumber, parseContact } from '@sft/domain';
 import type { Tx } from '../database';
 import type { Feature } from '../foundation';
-import { readStates, type UserRow } from './accounts';
+import { readLanguages, type UserRow } from './accounts';
 import { wrongCode } from './codes';
 import { createParts, type AuthDeps } from './parts';
 import { serveProfile } from './profile-routes';
@@ -14,7 +14,6 @@ export {
   accountChanged,
   isApplying,
   riskProfileFrom,
-  type AccountState,
   type UserRow,
 } from './accounts';
 export { users } from './schema';
@@ -63,7 +62,7 @@ export function createAuth(deps: AuthDeps) {
     ...feature,
     authenticate: sessions.authenticate,
     confirm: confirmations.confirm,
-    accounts: readStates,
+    languagesOf: readLanguages,
     readUser: accounts.read,
     lockUser: accounts.lock,
     updateUser: accounts.update,
@@ -74,8 +73,7 @@ export function createAuth(deps: AuthDeps) {
     /** By id, phone or e-mail address, as an operator would type it. */
     async findUser(typed: string): Promise<UserRow | undefined> {
       const id = idSchema.safeParse(typed.trim()).data;
-      if (id)
-        return (await readStates(database, [id])).size ? accounts.read(database, id) : undefined;
+      if (id) return accounts.find(database, id);
       const contact = parseContact(typed);
       return contact.ok ? accounts.findByContact(contact.value) : undefined;
     },

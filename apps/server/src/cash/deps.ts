@@ -7,7 +7,7 @@ import type { Ledger } from '../ledger';
 import type { Rates } from '../rates';
 
 export interface CashDeps extends Foundation {
-  auth: Pick<Auth, 'confirm'>;
+  auth: Pick<Auth, 'confirm' | 'readUser'>;
   bank: Bank;
   eligibility: Eligibility;
   keys: Keys;

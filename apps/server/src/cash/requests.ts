@@ -5,7 +5,6 @@ import { v7 as timeOrderedId } from 'uuid';
 import { accountChanged } from '../auth';
 import { BankUnavailable } from '../bank';
 import type { Session, Tx } from '../database';
-import type { Standing } from '../eligibility';
 import { ApiError } from '../http';
 import { fingerprintOf, type KeyedRequest } from '../keys';
 import { mainAccount } from '../ledger';
@@ -34,7 +33,7 @@ export function createRequests(deps: CashDeps) {
   async function open(
     caller: Caller & Pick<KeyedRequest, 'kind' | 'fingerprint'>,
     confirmation: Confirmation,
-    termsOf: (tx: Tx, standing: Standing) => Promise<Terms> | Terms,
+    termsOf: (tx: Tx) => Promise<Terms>,
   ): Promise<TransferRow> {
     const { userId, language } = caller;
     await auth.confirm(userId, confirmation);
@@ -45,7 +44,7 @@ export function createRequests(deps: CashDeps) {
 
       const standing = await eligibility.requireGate(tx, userId);
       if (!bank.configured) throw new ApiError(422, 'product_unavailable');
-      const terms = await termsOf(tx, standing);
+      const terms = await termsOf(tx);
       const now = clock.now();
       const fresh = {
         id: timeOrderedId(),
@@ -69,7 +68,7 @@ export function createRequests(deps: CashDeps) {
         await books.load([account]);
         books.hold(account, dec(terms.amount), causeOf(transfer!));
       }
-      await keys.record(tx, [{ ...caller, madeId: fresh.id }]);
+      keys.record(tx, [{ ...caller, madeId: fresh.id }]);
       events.publish(tx, accountChanged, [userId]);
       return transfer!;
     });
@@ -100,7 +99,8 @@ export function createRequests(deps: CashDeps) {
       return open(
         { ...caller, kind: 'transfer', fingerprint },
         body.confirmation,
-        (_tx, { mandateRef }) => {
+        async (tx) => {
+ const { mandateRef } = await auth.readUser(tx, caller.userId);
           if (!mandateRef) throw new ApiError(403, 'bank_link_required');
           return { direction, amount, currency, bankRef: mandateRef };
         },

@@ -12,7 +12,15 @@ export interface Session {
   query<Row>(text: string, params?: unknown[]): Promise<Row[]>;
 }
 
+/** What the driver can always write, so that a statement cannot fail without the database knowing. */
+export type PlainParam = string | Date | (string | number | null)[];
+
 export interface Tx extends Session {
+  /**
+   * A statement whose answer nobody needs, so it shares the next one's round trip. Later statements
+   * see its effect, and its failure is the transaction's.
+   */
+  send(text: string, params?: PlainParam[]): void;
   /** Runs once the transaction has committed, and never if it rolls back. */
   afterCommit(action: () => void): void;
   /** Reaches the other nodes if the transaction commits. Features use `events` instead. */
@@ -31,6 +39,17 @@ export interface Database extends Session {
   transaction<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
   listen(listener: Listener): Promise<void>;
   close(): Promise<void>;
+}
+
+/** Makes a transaction's `send`. `answered` rejects with the first failure. */
+export function sendingBy(query: Session['query'], onFailure = () => {}) {
+  const sent: Promise<unknown>[] = [];
+  const send: Tx['send'] = (text, params) => {
+    const answer = query(text, params);
+    answer.catch(onFailure);
+    sent.push(answer);
+  };
+  return { send, answered: () => Promise.all(sent) };
 }
 
 /** The SQLSTATE or socket code of a failed query, whether or not Drizzle wrapped it. */
@@ -53,5 +72,5 @@ export function isDatabaseDown(error: unknown): boolean {
 }
 
 /** Turns rows into one array per column, the parameters of an `unnest` statement. */
-export const columnsOf = <Row>(rows: Row[], names: (keyof Row)[]): unknown[][] =>
+export const columnsOf = <Row, Name extends keyof Row>(rows: Row[], names: Name[]) =>
   names.map((name) => rows.map((row) => row[name] ?? null));

@@ -1,7 +1,7 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import type { Database, Session, Tx } from './database';
+import { sendingBy, type Database, type Session, type Tx } from './database';
 import { migrationsFolder } from './migrations';
 import { CHANNEL, keepListening } from './postgres-listener';
 
@@ -78,34 +78,42 @@ export async function openPostgres(
     engine: 'postgres',
     async transaction(work) {
       const client = await pool.connect();
-      const { orm, query } = sessions.get(client)!;
+      const session = sessions.get(client)!;
       const committed: (() => void)[] = [];
       let notices = '';
       let isOpen = true;
+      const close = () => void (isOpen = false);
+      const query: Tx['query'] = async (text, params) => {
+        // Work that was begun side by side can outlive a failure, and the connection's loan.
+        if (!isOpen) throw new Error('The transaction has ended');
+        sendTogether(client);
+        return session.query(text, params);
+      };
+      const { send, answered } = sendingBy(query, close);
       const tx: Tx = {
-        orm,
-        async query(text, params) {
-          // Work that was begun side by side can outlive a failure, and the connection's loan.
-          if (!isOpen) throw new Error('The transaction has ended');
-          sendTogether(client);
-          return query(text, params);
-        },
+        orm: session.orm,
+        query,
+        send,
         afterCommit: (action) => committed.push(action),
         broadcast: (message) => (notices += `notify ${CHANNEL}, ${pg.escapeLiteral(message)};`),
       };
 
       let result;
       try {
-        await client.query('begin');
-        result = await work(tx).finally(() => (isOpen = false));
-        const { command } = [await client.query(`${notices}commit`)].flat().at(-1)!;
+        send('begin');
+        result = await work(tx).finally(close);
+        const [ending] = await Promise.all([client.query(`${notices}commit`), answered()]);
         // PostgreSQL answers COMMIT with ROLLBACK when `work` swallowed a failed statement.
-        if (command !== 'COMMIT') throw new Error('The transaction was rolled back');
+        if ([ending].flat().at(-1)?.command !== 'COMMIT') {
+          throw new Error('The transaction was rolled back');
+        }
       } catch (error) {
         await client.query('rollback').then(
           () => client.release(),
           () => client.release(true),
         );
+        // What follows a failed statement fails too, but the first failure is the cause.
+        await answered();
         throw error;
       }
       client.release();

@@ -31,7 +31,7 @@ it("asks again for a text that the operator has replaced, and shows the operator
   const after = await startStandin({ ...before.options, settings: { disclosuresDir } });
   onTestFinished(() => after.close().then(database.close));
   const api = after.clientFor(token);
-  const acked = async () => (await after.backend.disclosures.acked(database, [userId])).get(userId);
+  const acked = () => after.backend.disclosures.acked(database, userId);
 
   const listed = await api.listDisclosures();
   expect(listed.operator).toEqual(operator);

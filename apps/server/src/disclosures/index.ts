@@ -10,18 +10,20 @@ import { disclosureAcks } from './schema';
 export { disclosureAcks } from './schema';
 
 export interface Disclosures extends Feature {
-  /** The topics whose current version each user has acknowledged. Every id asked for is a key. */
-  acked(session: Session, userIds: Iterable<string>): Promise<Map<string, Set<DisclosureTopic>>>;
+  /** The topics whose current version the user has acknowledged. */
+  acked(session: Session, userId: string): Promise<string[]>;
+  /** The parameter of `ackedTopicsSql`. */
+  currentVersions: string[];
   /** Acknowledges the current versions, by default of every topic. */
   acknowledge(session: Session, userId: string, topics?: readonly DisclosureTopic[]): Promise<void>;
   erase(tx: Tx, userId: string): Promise<void>;
 }
 
-// One short row per user, as this runs for every batch of orders.
-const CURRENT_TOPICS = `
-  select user_id as "userId", string_agg(topic, ',') as topics from disclosure_acks
-  where user_id = any($1::uuid[]) and topic || ' ' || version = any($2::text[])
-  group by user_id`;
+/** `acked` as an SQL expression, joined by commas, for a statement that reads many users. */
+export const ackedTopicsSql = (userId: string, currentVersions: string) => `(
+  select coalesce(string_agg(topic, ','), '') from disclosure_acks
+  where user_id = ${userId} and topic || ' ' || version = any(${currentVersions}::text[])
+)`;
 
 export function createDisclosures({
   database,
@@ -54,16 +56,13 @@ export function createDisclosures({
 
   return {
     acknowledge,
-    async acked(session, userIds) {
-      const ids = [...userIds];
-      const rows = await session.query<{ userId: string; topics: string }>(CURRENT_TOPICS, [
-        ids,
-        currentVersions,
-      ]);
-      const listed = new Map(rows.map(({ userId, topics }) => [userId, topics.split(',')]));
-      const topicsOf = (id: string) =>
-        DISCLOSURE_TOPICS.filter((topic) => listed.get(id)?.includes(topic));
-      return new Map(ids.map((id) => [id, new Set(topicsOf(id))]));
+    currentVersions,
+    async acked(session, userId) {
+      const rows = await session.query<{ topics: string }>(
+        `select ${ackedTopicsSql('$1', '$2')} as topics`,
+        [userId, currentVersions],
+      );
+      return rows.flatMap(({ topics }) => topics.split(','));
     },
     async erase(tx, userId) {
       await tx.orm.delete(disclosureAcks).where(eq(disclosureAcks.userId, userId));

@@ -1,4 +1,3 @@
-import type { DisclosureTopic } from '@sft/contract';
 import {
   checkGate,
   isGateRefusal,
@@ -9,24 +8,26 @@ import {
 } from '@sft/domain';
 import { isRefusalCode } from '@sft/messages';
 import { inArray } from 'drizzle-orm';
-import type { AccountState, Auth } from '../auth';
+import type { UserRow } from '../auth';
 import type { Session, Tx } from '../database';
-import type { Disclosures } from '../disclosures';
+import { ackedTopicsSql, type Disclosures } from '../disclosures';
 import { defineTopic } from '../events';
 import type { Feature, Foundation } from '../foundation';
 import { ApiError } from '../http';
 import { intakePauses } from './schema';
 
+type AccountFacts = 'id' | 'kycStatus' | 'atsStatus' | 'riskLevel' | 'riskScoredAt' | 'suspended';
+
 /** All that the rules ask about a user. */
-export interface Standing extends AccountState {
-  acked: ReadonlySet<DisclosureTopic>;
+export interface Standing extends Pick<UserRow, AccountFacts> {
+  /** The disclosures whose current version is acknowledged. */
+  acked: string[];
   /** A late fill left cash or shares owed. */
   owes: boolean;
 }
 
 export interface EligibilityDeps extends Foundation {
-  auth: Pick<Auth, 'accounts'>;
-  disclosures: Pick<Disclosures, 'acked'>;
+  disclosures: Pick<Disclosures, 'currentVersions'>;
 }
 
 export interface Eligibility extends Feature {
@@ -46,7 +47,7 @@ export const investorIn = (standing: Standing, assetClass: AssetClass): Investor
   suspended: standing.suspended,
   riskLevel: standing.riskLevel,
   riskScoredAt: standing.riskScoredAt,
-  disclosureAcked: standing.acked.has(assetClass),
+  disclosureAcked: standing.acked.includes(assetClass),
   owes: standing.owes,
 });
 
@@ -58,10 +59,16 @@ export function refusalError(refusal: Refusal): ApiError {
 
 const pausesChanged = defineTopic<true>('intake-pauses');
 
-const DEBTORS = `select user_id as "userId" from balances where user_id = any($1::uuid[]) and owed > 0`;
+// Nothing may arrive in an account between the request to delete it and its erasure.
+const STANDINGS = `
+  select id, kyc_status as "kycStatus", ats_status as "atsStatus", risk_level as "riskLevel",
+    risk_scored_at as "riskScoredAt", suspended or deletion_requested_at is not null as suspended,
+    (select count(*) > 0 from balances where user_id = users.id and owed > 0) as owes,
+    ${ackedTopicsSql('users.id', '$2')} as acked
+  from users where id = any($1::uuid[])`;
 
 export function createEligibility(deps: EligibilityDeps): Eligibility {
-  const { database, clock, events, auth, disclosures } = deps;
+  const { database, clock, events, disclosures } = deps;
   let paused = new Set<AssetClass>();
   let loaded = Promise.resolve();
   let outOfDate = false;
@@ -78,19 +85,15 @@ export function createEligibility(deps: EligibilityDeps): Eligibility {
   events.onGap(load);
 
   const standings: Eligibility['standings'] = async (session, userIds) => {
-    const ids = [...new Set(userIds)];
-    const [accounts, acks, debts] = await Promise.all([
-      auth.accounts(session, ids),
-      disclosures.acked(session, ids),
-      session.query<{ userId: string }>(DEBTORS, [ids]),
+    const rows = await session.query<Omit<Standing, 'acked'> & { acked: string }>(STANDINGS, [
+      [...userIds],
+      disclosures.currentVersions,
     ]);
-    const debtors = new Set(debts.map((debt) => debt.userId));
+    const byId = new Map(rows.map((row) => [row.id, row]));
     return (userId) => {
-      const [account, acked] = [accounts.get(userId), acks.get(userId)];
-      if (!account || !acked) throw new ApiError(401, 'unauthenticated');
-      // Nothing may arrive in an account between the request to delete it and its erasure.
-      const suspended = account.suspended || account.deletionRequestedAt !== null;
-      return { ...account, suspended, acked, owes: debtors.has(userId) };
+      const row = byId.get(userId);
+      if (!row) throw new ApiError(401, 'unauthenticated');
+      return { ...row, acked: row.acked.split(',') };
     };
   };
 

@@ -28,7 +28,7 @@ export interface Keys extends Feature {
   /** A verdict for each request. It holds only inside `ledger.transact` for those users. */
   check(session: Session, requests: KeyedRequest[]): Promise<KeyVerdict[]>;
   /** Uses the keys up, in the transaction that makes the things. A refusal records nothing. */
-  record(tx: Tx, made: (KeyedRequest & { madeId: string })[]): Promise<void>;
+  record(tx: Tx, made: (KeyedRequest & { madeId: string })[]): void;
   /** Says how settling a key of this kind reads what it made. */
   present(kind: KeyKind, presenter: Presenter): void;
 }
@@ -71,9 +71,9 @@ export function createKeys({ ledger }: { ledger: Ledger }): Keys {
       }
       return verdicts;
     },
-    async record(tx, made) {
+    record(tx, made) {
       if (made.length === 0) return;
-      await tx.query(
+      tx.send(
         `insert into request_keys (user_id, key, kind, made_id, fingerprint)
          select * from unnest($1::uuid[], $2::text[], $3::text[], $4::uuid[], $5::text[])`,
         columnsOf(made, ['userId', 'key', 'kind', 'madeId', 'fingerprint']),

@@ -59,9 +59,9 @@ export function serveApplicants(api: Api, parts: KycParts) {
 
   async function submit(tx: Tx, application: Application, user: UserRow) {
     const { details, answers, bank } = checkForm(application);
-    const acked = (await disclosures.acked(tx, [user.id])).get(user.id);
+    const acked = await disclosures.acked(tx, user.id);
     if (!user.phone) throw new ApiError(422, 'phone_required', { field: 'phone' });
-    if (!CONSENT_TOPICS.every((topic) => acked?.has(topic))) {
+    if (!CONSENT_TOPICS.every((topic) => acked.includes(topic))) {
       throw new ApiError(422, 'consent_required', { field: 'consent' });
     }
     if (!KYC_IMAGE_KINDS.every((kind) => application.images[kind])) {

@@ -25,7 +25,7 @@ export interface Books {
   /** Changes a holding's total cost by these signed amounts. */
   addCost(account: Account, cost: Decimal, costThb: Decimal): void;
   /** Writes now, for a later statement of this transaction that reads entries or balances. */
-  save(): Promise<void>;
+  save(): void;
 }
 
 export type BalanceRow = Account & Record<keyof Balance, string>;
@@ -146,7 +146,7 @@ export function openBooks(tx: Tx, lockedUserIds: ReadonlySet<string>, now: () =>
       figures.costThb = figures.costThb.plus(costThb);
       changed.set(figures, account);
     },
-    async save() {
+    save() {
       if (changed.size === 0) return;
       const figures = [...changed.keys()];
       const params = [
@@ -169,7 +169,7 @@ export function openBooks(tx: Tx, lockedUserIds: ReadonlySet<string>, now: () =>
       ];
       movements = [];
       changed.clear();
-      await tx.query(SAVE, params);
+      tx.send(SAVE, params);
     },
   };
 }

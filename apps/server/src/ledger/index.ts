@@ -42,13 +42,13 @@ export function createLedger({ database, clock }: Foundation): Ledger {
       const locked = new Set(userIds);
       const stripes = [...locked].map(lockStripeOf).sort((a, b) => a - b);
       return database.transaction(async (tx) => {
-        await tx.query(
+        tx.send(
           `select count(pg_advisory_xact_lock(${LOCK_SPACE}, stripe)) from unnest($1::int[]) as stripe`,
           [stripes],
         );
         const books = openBooks(tx, locked, () => clock.now());
         const result = await work(books, tx);
-        await books.save();
+        books.save();
         return result;
       });
     },

@@ -54,7 +54,7 @@ test('an overdrawn hold fails and takes the rest of its transaction with it', as
   const { account, post, figures } = await cashAccount('100');
   const attempt = post(async (books) => {
     books.hold(account, dec('70'), cause);
-    await books.save();
+    books.save();
     books.hold(account, dec('30.01'), cause);
   });
   await expect(attempt).rejects.toThrow('Cannot move');

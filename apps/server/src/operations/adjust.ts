@@ -126,7 +126,7 @@ export function createAdjust({ database, clock, ledger, quotes, rates, staff }: 
       change(books, { userId, book, asset: instrumentId }, units, id);
       books.addCost({ userId, book, asset: instrumentId }, cost, costThb);
     }
-    await books.save();
+    books.save();
 
     const { reference, reason } = posting;
     const ratio = kind === 'split' ? correction.newUnits.div(correction.oldUnits).toFixed() : null;

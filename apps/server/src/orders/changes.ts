@@ -76,7 +76,7 @@ export function openChanges(deps: OrdersDeps, books: Books, tx: Tx) {
       if (changed.size === 0) return;
       const orders = [...changed.values()].map(({ order, history }) => ({ ...order, history }));
       const outbox = [...commands.values()];
-      await write(tx, { orders, fills, outbox });
+      write(tx, { orders, fills, outbox });
       await notifications.add(tx, notices());
       events.publish(tx, commandsQueued, [...new Set(outbox.map((row) => row.assetClass))]);
       events.publish(

@@ -69,7 +69,8 @@ export function createIntake(deps: OrdersDeps, isUnreachable: (assetClass: Asset
       if (verdict instanceof ApiError) return verdict;
       return earlier.find(({ id }) => id === verdict.madeId) ?? new ApiError(404, 'not_found');
     });
-    await Promise.all([keys.record(tx, [...made.values()]), changes.save(), books.save()]);
+    keys.record(tx, [...made.values()]);
+    await changes.save();
     return outcomes;
   }
 

@@ -66,13 +66,13 @@ export function createQueue(deps: OrdersDeps, leased: () => AssetClass[]) {
   const releases = createGroupCommit((batch: Due[]) => {
     const userIds = batch.map(({ userId }) => userId);
     return ledger.transact(userIds, async (books, tx) => {
-      const now = clock.now();
       const orders = await readOrders(
         tx,
         batch.map(({ id }) => id),
       );
       const standingOf = await eligibility.standings(tx, userIds);
       await books.load(orders.map(heldAccountOf));
+      const now = clock.now();
       const changes = openChanges(deps, books, tx);
       for (const order of orders) {
         // It may have been cancelled since it was listed.

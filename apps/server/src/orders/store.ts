@@ -50,9 +50,9 @@ export interface Writes {
   outbox: OutboxRow[];
 }
 
-export async function write(tx: Tx, writes: Writes) {
+export function write(tx: Tx, writes: Writes) {
   const rows = [writes.orders, writes.fills, writes.outbox];
-  await tx.query(
+  tx.send(
     SAVE,
     rows.map((list) => JSON.stringify(list)),
   );

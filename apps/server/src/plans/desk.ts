@@ -53,7 +53,7 @@ export async function openDesk(deps: PlansDeps, books: Books, tx: Tx, plan: Plan
     freeCash: () => books.balance(own).available,
 
     async contents() {
-      await books.save();
+      books.save();
       return contentsOf(deps, plan, await ledger.balancesOf(tx, [userId]));
     },
 

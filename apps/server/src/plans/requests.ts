@@ -32,7 +32,7 @@ async function findOffer(deps: PlansDeps, { modelId, themeId }: StartPlanRequest
 async function requireFit(deps: PlansDeps, desk: Desk, offer: Offer, request: StartPlanRequest) {
   const { plan, tx, now } = desk;
   const standing = await deps.eligibility.standingOf(tx, plan.userId);
-  const unacked = offer.funds.find(({ assetClass }) => !standing.acked.has(assetClass));
+  const unacked = offer.funds.find(({ assetClass }) => !standing.acked.includes(assetClass));
   const investor = { ...investorIn(standing, 'fund'), disclosureAcked: !unacked };
   const refusal = checkPlan(request, { offer, investor, cash: desk.mainCash(), now });
   if (refusal) throw refusalError(refusal);
@@ -91,7 +91,7 @@ export async function startPlan(
 
     await desk.record('started', initialAmount);
     await desk.save();
-    await deps.keys.record(tx, [{ ...keyed, madeId: values.id }]);
+    deps.keys.record(tx, [{ ...keyed, madeId: values.id }]);
     return desk.plan;
   });
 }

@@ -6,7 +6,7 @@ import { orderChanged, type Orders } from '../orders';
 import type { Clients } from './clients';
 
 export interface AccountEventDeps extends Foundation {
-  auth: Pick<Auth, 'accounts'>;
+  auth: Pick<Auth, 'languagesOf'>;
   notifications: Notifications;
   orders: Pick<Orders, 'read'>;
 }
@@ -29,8 +29,8 @@ export function relayAccountEvents(deps: AccountEventDeps, clients: Clients): vo
   }
 
   async function languagesOf(items: { userId: string }[]) {
-    const accounts = await auth.accounts(database, new Set(items.map(({ userId }) => userId)));
-    return (userId: string) => accounts.get(userId)?.language ?? 'th';
+    const languages = await auth.languagesOf(database, new Set(items.map(({ userId }) => userId)));
+    return (userId: string) => languages.get(userId) ?? 'th';
   }
 
   events.subscribe(
