@@ -8,7 +8,7 @@ export {
   type EmbeddedDatabase,
   type Tx,
 } from './database';
-export { ApiError, type Api } from './http';
+export { ApiError, DEFAULT_LIMITS, type Api } from './http';
 export { MAIN_BOOK, mainAccount } from './ledger';
 export * from './server';
 export type { Settings } from './settings';

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { DEFAULT_LIMITS } from '@sft/server';
 import { expect, onTestFinished, test } from 'vitest';
 import { sendOrders, startCluster } from '../testing';
 
-const CAPACITY = 1_024;
+const CAPACITY = DEFAULT_LIMITS.requestsInFlight;
 
 test(
   'at three times its capacity a node sheds with 503, takes cancels and keeps clean books',
