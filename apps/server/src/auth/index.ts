@@ -10,12 +10,7 @@ import { serveProfile } from './profile-routes';
 import { users } from './schema';
 import { serveSignIn } from './sign-in-routes';
 
-export {
-  accountChanged,
-  isApplying,
-  riskProfileFrom,
-  type UserRow,
-} from './accounts';
+export { accountChanged, isApplying, riskProfileFrom, type UserRow } from './accounts';
 export { users } from './schema';
 export { sessionEnded } from './sessions';
 

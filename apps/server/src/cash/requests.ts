@@ -96,15 +96,11 @@ export function createRequests(deps: CashDeps) {
     ) {
       const { direction, amount, currency } = body;
       const fingerprint = fingerprintOf([direction, amount, currency]);
-      return open(
-        { ...caller, kind: 'transfer', fingerprint },
-        body.confirmation,
-        async (tx) => {
- const { mandateRef } = await auth.readUser(tx, caller.userId);
-          if (!mandateRef) throw new ApiError(403, 'bank_link_required');
-          return { direction, amount, currency, bankRef: mandateRef };
-        },
-      );
+      return open({ ...caller, kind: 'transfer', fingerprint }, body.confirmation, async (tx) => {
+        const { mandateRef } = await auth.readUser(tx, caller.userId);
+        if (!mandateRef) throw new ApiError(403, 'bank_link_required');
+        return { direction, amount, currency, bankRef: mandateRef };
+      });
     },
 
     async quote(

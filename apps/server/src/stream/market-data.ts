@@ -92,7 +92,9 @@ export function createMarketData({ quotes, catalog }: { quotes: Quotes; catalog:
         ];
         replace(tickChannels, heldTicks, quoteIds);
         // A tick follows its whole quote, whose price may be older.
-        subscriber.channels = [heldQuotes, heldTicks, heldBooks].flatMap((held) => [...held.values()]);
+        subscriber.channels = [heldQuotes, heldTicks, heldBooks].flatMap((held) => [
+          ...held.values(),
+        ]);
         send(board.changesOf(added, -1));
       }
 
