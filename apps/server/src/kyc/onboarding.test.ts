@@ -36,14 +36,24 @@ describe('an application', () => {
 
   it('reaches the reviewer in its stored form, however it was typed', async () => {
     const { userId } = await newApplicant(standin, {
-      ...detailsWith({ firstName: '  <b>ทดสอบ</b> ', nationalId: '๑-๑๐๑๗-๐๐๒๐๓-๔๕-๐' }),
+      ...detailsWith({
+        firstName: '  <b>ทดสอบ</b> ',
+        lastName: '\u0e40\u0e40ก้ว\u200bน\u0e4d\u0e49\u0e32',
+        birthDate: '๒๙ กุมภาพันธ์ พ.ศ. ๒๕๔๓',
+        nationalId: '๑-๑๐๑๗-๐๐๒๐๓-๔๕-๐',
+      }),
       answers: Array(10).fill(2),
       bank: { bankCode: '004', accountNumber: '๑๒๓ 4 56789-0' },
     });
     const params = await reviewer.caseOf(userId);
     expect(await reviewer.api.getKycCase({ params })).toMatchObject({
       riskLevel: 2,
-      details: { firstName: '<b>ทดสอบ</b>', nationalId: '1101700203450', birthDate: '2000-02-29' },
+      details: {
+        firstName: '<b>ทดสอบ</b>',
+        lastName: 'แก้วน้ำ',
+        nationalId: '1101700203450',
+        birthDate: '2000-02-29',
+      },
       bankAccount: { accountNumber: '1234567890' },
     });
     expect(await reviewer.api.getKycCaseImage({ params: { ...params, kind: 'idCard' } })).toEqual({

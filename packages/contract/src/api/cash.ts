@@ -1,4 +1,3 @@
-import { parseAmount } from '@sft/domain';
 import { z } from 'zod';
 import { bankCallback, bankFailureReason } from '../protocols/bank';
 import { defineRoute } from '../route';
@@ -13,15 +12,8 @@ import {
   okSchema,
   pageOf,
   pageQuerySchema,
-  refuseInput,
 } from '../values';
-
-const typedSchema = z.union([z.string().max(64), z.number().transform(String)]);
-
-function readAmount(typed: string, context: z.RefinementCtx): string {
-  const parsed = parseAmount(typed);
-  return parsed.ok ? parsed.value.toFixed(2) : refuseInput(context, parsed.refusal);
-}
+import { amountSchema, readAmount, typedSchema } from './typed-amount';
 
 export const cashBalanceSchema = z.object({
   currency: cashCurrencySchema,
@@ -100,7 +92,7 @@ export const cashRoutes = {
     idempotent: true,
     body: z.object({
       direction: z.enum(['deposit', 'withdraw']),
-      amount: typedSchema.transform(readAmount),
+      amount: amountSchema,
       currency: cashCurrencySchema,
       confirmation: confirmationSchema,
     }),

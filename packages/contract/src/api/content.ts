@@ -9,11 +9,9 @@ import {
   pageOf,
   pageQuerySchema,
 } from '../values';
+import { inBothLanguages } from './both-languages';
 
 export const INSIGHT_LIMITS = { title: 160, body: 20_000, instruments: 20 } as const;
-
-const inBothLanguages = <Value extends z.ZodType>(value: Value) =>
-  z.object({ th: value, en: value });
 
 const kindSchema = z.enum(['article', 'theme']);
 const statusSchema = z.enum(['draft', 'published', 'withdrawn']);

@@ -2,6 +2,7 @@ import { ASSET_CLASSES } from '@sft/domain';
 import { z } from 'zod';
 import { defineRoute } from '../route';
 import { assetClassSchema, idSchema, instantSchema } from '../values';
+import { inBothLanguages } from './both-languages';
 
 /** An applicant consents to these two; each asset class is acknowledged before its first trade. */
 export const CONSENT_TOPICS = ['terms', 'privacy'] as const;
@@ -9,7 +10,6 @@ export const DISCLOSURE_TOPICS = [...ASSET_CLASSES, ...CONSENT_TOPICS] as const;
 
 export const disclosureTopicSchema = z.enum(DISCLOSURE_TOPICS);
 
-const inBothLanguages = <Text extends z.ZodType>(text: Text) => z.object({ th: text, en: text });
 const line = z.string().min(1);
 
 /** The content of one disclosure file. */

@@ -41,9 +41,17 @@ function parseOtp(text: string) {
   return checked(code, !hasDigits(code, OTP_LENGTH) && { code: 'invalid_code', params });
 }
 
-/** Something legible, with runs of white space made single and no control characters. */
+/**
+ * Something legible, with single spaces and nothing invisible. แ and ำ typed as two look-alike
+ * characters become one, or the bank would not match the name.
+ */
 function parseWords(text: string) {
-  const words = text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+  const words = text
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/\u0e40\u0e40/g, 'แ')
+    .replace(/\u0e4d([\u0e48-\u0e4b]?)\u0e32/g, '$1ำ')
+    .trim();
   const code = words ? 'invalid_field' : 'required';
   return checked(words, !/\p{L}/u.test(words) && { code, params: {} });
 }

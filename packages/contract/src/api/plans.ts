@@ -1,4 +1,3 @@
-import { parseAmount } from '@sft/domain';
 import { z } from 'zod';
 import { defineRoute } from '../route';
 import {
@@ -11,20 +10,14 @@ import {
   instantSchema,
   pageOf,
   pageQuerySchema,
-  refuseInput,
 } from '../values';
+import { inBothLanguages } from './both-languages';
+import { amountSchema } from './typed-amount';
 
 /** The `modelId` of a plan that follows a theme. */
 export const EQUAL_WEIGHTS_MODEL = 'equal_weights';
 
-const nameSchema = z.object({ th: z.string(), en: z.string() });
-
-const amountSchema = z
-  .union([z.string().max(64), z.number().transform(String)])
-  .transform((typed, context) => {
-    const parsed = parseAmount(typed);
-    return parsed.ok ? parsed.value.toFixed(2) : refuseInput(context, parsed.refusal);
-  });
+const nameSchema = inBothLanguages(z.string());
 
 const planFundSchema = z.object({
   instrumentId: idSchema,
