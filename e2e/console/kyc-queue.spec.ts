@@ -38,6 +38,9 @@ test('a case is rejected with a note, and only one of two reviewers decides it',
   const note = 'The photo is <b>blurred</b>';
   await decideCase(first, 'Test Applicant', { note });
   await expect(first.getByText('The queue is clear')).toBeVisible();
+  await first.context().setOffline(true);
+  await button(first, 'Refresh the list').click();
+  await expect(button(first, 'Try again')).toBeVisible();
 
   await pressAndConfirm(second, 'Approve');
   await expect(second.getByText(note)).toBeVisible();

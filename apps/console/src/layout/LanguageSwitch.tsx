@@ -1,18 +1,14 @@
 import { useLanguage, useT } from '../i18n';
 import { usePreferences } from '../stores/preferences';
-import { Choice } from '../ui/Choice';
+import { LanguageChoice } from '../ui/LanguageChoice';
 
 export function LanguageSwitch() {
   const t = useT();
   return (
-    <Choice
+    <LanguageChoice
       label={t('console.language')}
       value={useLanguage()}
       onChange={(language) => usePreferences.setState({ language })}
-      options={[
-        { value: 'th', label: t('console.ownNameTh') },
-        { value: 'en', label: t('console.ownNameEn') },
-      ]}
     />
   );
 }

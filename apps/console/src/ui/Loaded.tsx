@@ -8,20 +8,23 @@ interface LoadedProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
+/** Shows a query's data. A failure to fetch it again stands above what was last known. */
 export function Loaded<Data>({ query, children }: LoadedProps<Data>) {
   const t = useT();
   const failureText = useFailureText();
-  if (query.data !== undefined) return children(query.data);
-  if (query.error) {
+  const failure = query.error && (
+    <div className="p-3">
+      <Notice tone="loss" action={<Button onClick={() => query.refetch()}>{t('ui.retry')}</Button>}>
+        {failureText(query.error)}
+      </Notice>
+    </div>
+  );
+  if (failure || query.data !== undefined) {
     return (
-      <div className="p-3">
-        <Notice
-          tone="loss"
-          action={<Button onClick={() => query.refetch()}>{t('ui.retry')}</Button>}
-        >
-          {failureText(query.error)}
-        </Notice>
-      </div>
+      <>
+        {failure}
+        {query.data !== undefined && children(query.data)}
+      </>
     );
   }
   return (

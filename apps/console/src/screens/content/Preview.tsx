@@ -5,7 +5,7 @@ import { usePreview } from '../../api/content';
 import { useFailureText, useT } from '../../i18n';
 import type { Edit } from '../../stores/unsaved';
 import { Badge } from '../../ui/Badge';
-import { Choice } from '../../ui/Choice';
+import { LanguageChoice } from '../../ui/LanguageChoice';
 import { Notice } from '../../ui/Notice';
 import { InstrumentName } from './InstrumentName';
 import { useSettled } from './use-settled';
@@ -60,14 +60,10 @@ export function Preview({ edit, language, onLanguage }: PreviewProps) {
       <div className="flex items-center justify-between gap-item">
         <h2 className="font-body-medium text-section">{t('console.preview')}</h2>
         <div className="w-40">
-          <Choice
+          <LanguageChoice
             label={t('console.previewLanguage')}
             value={language}
             onChange={onLanguage}
-            options={[
-              { value: 'th', label: t('console.ownNameTh') },
-              { value: 'en', label: t('console.ownNameEn') },
-            ]}
           />
         </div>
       </div>
