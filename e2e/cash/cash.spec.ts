@@ -19,7 +19,7 @@ test('an investor deposits, converts it all, and waits for a withdrawal', async 
   await requestTransfer(page, 'Withdraw', '1000');
   await expectTransferState(page, 'In progress');
   await expectAccessible(page);
-  await button(page, 'Done').click();
+  await button(page, 'Got it').click();
   await expect(part(page, 'held-for-bank')).toContainText('฿1,000.00');
   standin.simulator.bank.setMode('normal');
   await expect(part(page, 'held-for-bank')).toBeHidden();
@@ -91,6 +91,7 @@ test('offline, the balances stay and no transfer can start', async ({ page, cont
   await openAs(page, await standin.newInvestor(), '/cash');
   await expect(part(page, 'can-buy')).toContainText('฿10,000.00');
   await context.setOffline(true);
+  await expect(shown(page, /^Offline, as of/)).toBeVisible();
   for (const action of ['Deposit', 'Withdraw', 'Convert'])
     await expect(button(page, action)).toBeDisabled();
   await expect(part(page, 'can-buy')).toContainText('฿10,000.00');

@@ -5,7 +5,7 @@ export const deletion = {
   blockedTitle: { en: 'Settle these first', th: 'รายการที่ต้องทำก่อนปิดบัญชี' },
   blockedMessage: {
     en: 'We cannot delete your account while it still holds something of yours.',
-    th: 'ยังลบบัญชีไม่ได้ เนื่องจากยังมีทรัพย์สินหรือรายการค้างอยู่',
+    th: 'ยังลบบัญชีไม่ได้ เพราะมีทรัพย์สินหรือรายการค้าง',
   },
   plans: { en: 'Close your plans', th: 'ปิดแผนลงทุน' },
   plansCount: { en: 'Plans still open: {{count}}', th: 'แผนที่ยังเปิดอยู่ {{count}} แผน' },
@@ -16,10 +16,10 @@ export const deletion = {
   owed: { en: 'Repay what you owe', th: 'ชำระยอดค้าง' },
   owedCount: { en: 'Balances owed: {{count}}', th: 'ยอดค้าง {{count}} รายการ' },
   cash: { en: 'Withdraw your cash', th: 'ถอนเงินสดให้หมด' },
-  cashCount: { en: 'Currencies with a balance: {{count}}', th: 'ยังมียอดคงเหลือ {{count}} สกุลเงิน' },
+  cashCount: { en: 'Baht and dollars must both be zero', th: 'ยอดเงินบาทและดอลลาร์ต้องเป็นศูนย์' },
   transfers: { en: 'Wait for your transfers', th: 'รอรายการโอนเงินให้เสร็จ' },
   transfersCount: { en: 'Transfers in progress: {{count}}', th: 'กำลังดำเนินการ {{count}} รายการ' },
-  readyTitle: { en: 'Your account can be closed', th: 'ปิดบัญชีได้แล้ว' },
+  readyTitle: { en: 'Your account can be closed', th: 'คุณสามารถปิดบัญชีได้' },
   readyMessage: {
     en: 'This cannot be undone. To invest again you would apply afresh.',
     th: 'เมื่อลบแล้วจะกู้คืนไม่ได้ หากต้องการลงทุนอีกต้องสมัครใหม่',

@@ -9,12 +9,12 @@ export const kyc = {
   q1_4: { en: 'Under 35', th: 'น้อยกว่า 35 ปี' },
   q2: {
     en: 'How much of your income goes on bills and debts?',
-    th: 'รายได้ของคุณหมดไปกับค่าใช้จ่ายและหนี้สินเท่าไร',
+    th: 'คุณมีภาระค่าใช้จ่ายและหนี้สินเป็นสัดส่วนเท่าไร',
   },
-  q2_1: { en: 'More than three quarters', th: 'มากกว่าสามในสี่' },
-  q2_2: { en: 'Half to three quarters', th: 'ครึ่งหนึ่งถึงสามในสี่' },
-  q2_3: { en: 'A quarter to half', th: 'หนึ่งในสี่ถึงครึ่งหนึ่ง' },
-  q2_4: { en: 'Less than a quarter', th: 'น้อยกว่าหนึ่งในสี่' },
+  q2_1: { en: 'More than three quarters', th: 'มากกว่า 75% ของรายได้' },
+  q2_2: { en: 'Half to three quarters', th: '50% ถึง 75% ของรายได้' },
+  q2_3: { en: 'A quarter to half', th: '25% ถึง 50% ของรายได้' },
+  q2_4: { en: 'Less than a quarter', th: 'น้อยกว่า 25% ของรายได้' },
   q3: {
     en: 'How does what you own compare with what you owe?',
     th: 'ทรัพย์สินของคุณเทียบกับหนี้สินเป็นอย่างไร',
@@ -51,18 +51,18 @@ export const kyc = {
     en: 'You invest ฿100,000 for a year. Which range of results suits you?',
     th: 'หากลงทุน 100,000 บาทเป็นเวลา 1 ปี คุณเลือกผลลัพธ์ช่วงใด',
   },
-  q7_1: { en: 'From no loss to +฿2,500', th: 'กำไรถึง ฿2,500 ไม่ขาดทุน' },
+  q7_1: { en: 'From no loss to +฿2,500', th: 'อาจกำไร 2,500 บาท โดยไม่ขาดทุน' },
   q7_2: {
     en: 'From −฿1,000 to +฿7,000',
-    th: 'กำไรถึง ฿7,000 ขาดทุนถึง ฿1,000',
+    th: 'อาจกำไร 7,000 หรือขาดทุน 1,000 บาท',
   },
   q7_3: {
     en: 'From −฿5,000 to +฿15,000',
-    th: 'กำไรถึง ฿15,000 ขาดทุนถึง ฿5,000',
+    th: 'อาจกำไร 15,000 หรือขาดทุน 5,000 บาท',
   },
   q7_4: {
     en: 'From −฿15,000 to +฿25,000',
-    th: 'กำไรถึง ฿25,000 ขาดทุนถึง ฿15,000',
+    th: 'อาจกำไร 25,000 หรือขาดทุน 15,000 บาท',
   },
   q8: {
     en: 'How do you feel when an investment could lose a lot?',
@@ -102,7 +102,7 @@ export const kyc = {
   accountNumber: { en: 'Account number', th: 'เลขที่บัญชี' },
   accountDigits: {
     en: '{{digits}} digits, in your own name',
-    th: '{{digits}} หลัก และเป็นชื่อของคุณเอง',
+    th: '{{digits}} หลัก ชื่อบัญชีต้องตรงกับชื่อของคุณ',
   },
   link_requested: { en: 'Waiting for the bank', th: 'รอธนาคารยืนยัน' },
   link_active: { en: 'Linked', th: 'ผูกบัญชีแล้ว' },
@@ -119,11 +119,11 @@ export const kyc = {
   nationalId: { en: 'National ID', th: 'เลขประจำตัวประชาชน' },
   sendCode: { en: 'Send code', th: 'ส่งรหัส' },
   code: { en: 'Six-digit code', th: 'รหัส 6 หลัก' },
-  codeSent: { en: 'Enter the code that we sent to {{to}}.', th: 'กรอกรหัสที่ส่งไปยัง {{to}}' },
+  codeSent: { en: 'Enter the code that we sent to', th: 'กรอกรหัส OTP ที่ส่งไปยัง' },
   resend: { en: 'Send a new code', th: 'ส่งรหัสใหม่' },
   resendIn: { en: 'Send a new code in {{seconds}} s', th: 'ส่งรหัสใหม่ได้ใน {{seconds}} วินาที' },
   choosePin: { en: 'Choose six digits', th: 'ตั้ง PIN 6 หลัก' },
-  repeatPin: { en: 'Enter the same PIN again', th: 'กรอก PIN เดิมอีกครั้ง' },
+  repeatPin: { en: 'Enter the same PIN again', th: 'กรอก PIN อีกครั้งเพื่อยืนยัน' },
   pinsDiffer: { en: 'The two PINs differ. Start again.', th: 'PIN ไม่ตรงกัน กรุณาตั้งใหม่' },
   newPassword: { en: 'New password', th: 'รหัสผ่านใหม่' },
   passwordHint: {

@@ -44,10 +44,10 @@ export const onboarding = {
   fromGallery: { en: 'Choose from gallery', th: 'เลือกจากคลังภาพ' },
   noCamera: {
     en: 'We cannot use the camera. Choose your photos from the gallery instead.',
-    th: 'ไม่สามารถใช้กล้องได้ กรุณาเลือกรูปจากคลังภาพแทน',
+    th: 'ใช้กล้องไม่ได้ กรุณาเลือกรูปจากคลังภาพแทน',
   },
   shotMissed: { en: 'That photo did not come out. Try again.', th: 'ถ่ายรูปไม่สำเร็จ กรุณาลองอีกครั้ง' },
-  shutter: { en: 'Capture', th: 'ถ่าย' },
+  shutter: { en: 'Capture', th: 'ถ่ายภาพ' },
 
   bankTitle: { en: 'Link your bank', th: 'ผูกบัญชีธนาคาร' },
   bankHint: {

@@ -21,7 +21,6 @@ export const profile = {
     en: 'These answers will not be saved. Your current level stays.',
     th: 'คำตอบจะไม่ถูกบันทึก และระดับความเสี่ยงเดิมยังคงอยู่',
   },
-  discard: { en: 'Leave', th: 'ออก' },
 
   account: { en: 'Account', th: 'บัญชี' },
   bankAccount: { en: 'Bank account', th: 'บัญชีธนาคาร' },
@@ -43,7 +42,7 @@ export const profile = {
 
   security: { en: 'Security', th: 'ความปลอดภัย' },
   changePin: { en: 'Change PIN', th: 'เปลี่ยน PIN' },
-  currentPin: { en: 'Enter your current PIN', th: 'กรอก PIN ปัจจุบัน' },
+  currentPin: { en: 'The current one first, then a new one', th: 'ยืนยัน PIN ปัจจุบันก่อนตั้ง PIN ใหม่' },
   newPin: { en: 'New PIN', th: 'PIN ใหม่' },
   pinChanged: { en: 'PIN changed', th: 'เปลี่ยน PIN แล้ว' },
   setPassword: { en: 'Set a password', th: 'ตั้งรหัสผ่าน' },

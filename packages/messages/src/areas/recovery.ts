@@ -9,7 +9,6 @@ export const recovery = {
   forgot: { en: 'What did you forget?', th: 'รหัสที่ต้องการตั้งใหม่' },
   kind_pin: { en: 'PIN', th: 'PIN' },
   kind_password: { en: 'Password', th: 'รหัสผ่าน' },
-  contact: { en: 'Mobile number or e-mail', th: 'เบอร์มือถือหรืออีเมล' },
   pinTitle: { en: 'Choose a new PIN', th: 'ตั้ง PIN ใหม่' },
   codeTitle: { en: 'Enter your code', th: 'กรอกรหัสยืนยัน' },
   done_pin: { en: 'PIN reset', th: 'ตั้ง PIN ใหม่แล้ว' },

@@ -18,7 +18,7 @@ export const signIn = {
   signIn: { en: 'Sign in', th: 'เข้าสู่ระบบ' },
   usePassword: { en: 'Use a password', th: 'เข้าสู่ระบบด้วยรหัสผ่าน' },
   useCode: { en: 'Use a one-time code', th: 'เข้าสู่ระบบด้วยรหัส OTP' },
-  codeTitle: { en: 'Check your messages', th: 'ยืนยันตัวตน' },
+  codeTitle: { en: 'Enter your code', th: 'ยืนยันตัวตน' },
   demoTitle: { en: 'Try a demo account', th: 'ลองใช้บัญชีทดลอง' },
   demo_funded: { en: 'Demo investor', th: 'ผู้ลงทุนทดลอง' },
   demo_funded_hint: { en: 'Has cash and holdings, ready to trade', th: 'มีเงินสดและพอร์ต พร้อมซื้อขาย' },

@@ -1,4 +1,5 @@
 import type { CashCurrency, Transfer } from '@sft/contract';
+import type { Day } from '@sft/domain';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { pagedQuery } from '../cache';
 import { api } from '../client';
@@ -37,9 +38,10 @@ export const useConversionQuote = () =>
     mutationFn: (body: { currency: CashCurrency; amount: string }) => api.quoteConversion({ body }),
   });
 
-export const useStatement = () =>
+export const useStatement = (days: { from?: Day; to?: Day }) =>
   useInfiniteQuery({
-    queryKey: ['cash', 'statement'],
-    queryFn: ({ pageParam, signal }) => api.listStatement({ query: { cursor: pageParam }, signal }),
+    queryKey: ['cash', 'statement', days],
+    queryFn: ({ pageParam, signal }) =>
+      api.listStatement({ query: { ...days, cursor: pageParam }, signal }),
     ...pagedQuery,
   });

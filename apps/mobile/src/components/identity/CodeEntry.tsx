@@ -1,20 +1,11 @@
 import type { OtpSent } from '@sft/contract';
 import { formatPhone } from '@sft/domain';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { SandboxCode } from '@/components/finance';
 import { Button, OtpEntry, Text } from '@/components/ui';
 import { useFailureText, useT } from '@/i18n';
-
-/** Counts by the clock, as timers stop while the user is away reading the code. */
-function useSecondsSince(startedAtMs: number): number {
-  const [nowMs, setNowMs] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNowMs(Date.now()), 1000);
-    return () => clearInterval(timer);
-  }, []);
-  return Math.max(0, Math.floor((nowMs - startedAtMs) / 1000));
-}
+import { useSecondsUntil } from '@/shell/use-seconds-until';
 
 interface CodeEntryProps {
   sent: OtpSent;
@@ -31,7 +22,7 @@ export function CodeEntry({ sent, sender, onFilled, busy, error }: CodeEntryProp
   const failureText = useFailureText();
   const [code, setCode] = useState('');
   const [submitted, setSubmitted] = useState('');
-  const seconds = sent.resendAfterSeconds - useSecondsSince(sender.submittedAt);
+  const seconds = useSecondsUntil(sender.submittedAt + sent.resendAfterSeconds * 1000);
   const failure = sender.error ?? error;
 
   function submit(filled: string) {
@@ -43,7 +34,10 @@ export function CodeEntry({ sent, sender, onFilled, busy, error }: CodeEntryProp
 
   return (
     <View className="gap-4">
-      <Text tone="ink-quiet">{t('kyc.codeSent', { to: formatPhone(sent.to) })}</Text>
+      <View accessible>
+        <Text tone="ink-quiet">{t('kyc.codeSent')}</Text>
+        <Text variant="row">{formatPhone(sent.to)}</Text>
+      </View>
       <OtpEntry
         label={t('kyc.code')}
         value={busy ? submitted : code}

@@ -17,11 +17,13 @@ export function Question({ index, answer, onAnswer }: QuestionProps) {
   const wording = t(`kyc.q${number}`);
   return (
     <>
-      <View className="gap-1 py-2" aria-live="polite">
+      <View className="gap-1 py-2">
         <Text variant="label" tone="brand-ink">
           {t('kyc.questionCount', { number, count: NUMBERS.length })}
         </Text>
-        <Text variant="sheet-title">{wording}</Text>
+        <Text variant="sheet-title" aria-live="polite">
+          {wording}
+        </Text>
       </View>
       <View role="radiogroup" aria-label={wording} className="gap-item">
         {ANSWER_SCORES.map((score) => (

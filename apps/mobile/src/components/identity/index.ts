@@ -1,6 +1,6 @@
+export { bankAccountText } from './bank-account-text';
 export { BankAccountFields } from './BankAccountFields';
 export { CodeEntry } from './CodeEntry';
-export { FailureBanner } from './FailureBanner';
 export { NewPasswordField } from './NewPasswordField';
 export { NewPinPad } from './NewPinPad';
 export { PageTitle } from './PageTitle';

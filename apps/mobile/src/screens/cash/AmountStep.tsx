@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useMoneyGate } from '@/api/hooks/money-gate';
 import { GateBanner } from '@/components/finance';
 import { AmountDisplay, Keypad } from '@/components/keypad';
-import { Banner, Button, Chip, Header, Screen, Segmented } from '@/components/ui';
+import { Button, Chip, FailureBanner, Header, Screen, Segmented } from '@/components/ui';
 import { useFailureText, useT } from '@/i18n';
 import type { CashAmount } from './use-cash-amount';
 
@@ -42,7 +42,7 @@ export function AmountStep({
       header={<Header leading="close" title={title} subtitle={subtitle} />}
       footer={
         <>
-          {failure && <Banner tone="loss" message={failureText(failure)} />}
+          <FailureBanner error={failure} />
           <Button
             label={next.label}
             busy={next.busy}

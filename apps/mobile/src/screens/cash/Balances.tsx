@@ -1,7 +1,8 @@
 import type { CashBalance, CashCurrency } from '@sft/contract';
-import { dec, formatDate, formatMoney, ZERO } from '@sft/domain';
+import { dec, formatDate, ZERO } from '@sft/domain';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
+import { useMoneyText } from '@/components/finance';
 import { Banner, DetailRow, Figure, Panel, Tap, Text } from '@/components/ui';
 import { useLanguage, useT } from '@/i18n';
 import { useAppNavigation } from '@/navigation/hooks';
@@ -14,6 +15,7 @@ interface BalancesProps {
 
 function Breakdown({ balance }: { balance: CashBalance }) {
   const t = useT();
+  const money = useMoneyText();
   const language = useLanguage();
   const navigation = useAppNavigation();
   const { currency, available, onHold, heldForTransfers, withdrawable, unsettled } = balance;
@@ -23,13 +25,13 @@ function Breakdown({ balance }: { balance: CashBalance }) {
         figure
         testID="can-buy"
         label={t('cash.canBuy')}
-        value={formatMoney(available, currency)}
+        value={money(available, currency)}
       />
       <DetailRow
         figure
         testID="held-for-orders"
         label={t('cash.heldForOrders')}
-        value={formatMoney(dec(onHold).minus(heldForTransfers), currency)}
+        value={money(dec(onHold).minus(heldForTransfers), currency)}
         onPress={() => navigation.navigate('HeldOrders', { currency })}
       />
       {ZERO.lt(heldForTransfers) && (
@@ -37,7 +39,7 @@ function Breakdown({ balance }: { balance: CashBalance }) {
           figure
           testID="held-for-bank"
           label={t('cash.heldForTransfers')}
-          value={formatMoney(heldForTransfers, currency)}
+          value={money(heldForTransfers, currency)}
         />
       )}
       {unsettled.map(({ date, amount }) => (
@@ -45,14 +47,14 @@ function Breakdown({ balance }: { balance: CashBalance }) {
           key={date}
           figure
           label={t('cash.proceedsOn', { date: formatDate(date, language) })}
-          value={formatMoney(amount, currency)}
+          value={money(amount, currency)}
         />
       ))}
       <DetailRow
         figure
         testID="withdrawable"
         label={t('cash.withdrawable')}
-        value={formatMoney(withdrawable, currency)}
+        value={money(withdrawable, currency)}
       />
     </Panel>
   );
@@ -60,6 +62,7 @@ function Breakdown({ balance }: { balance: CashBalance }) {
 
 export function Balances({ balances, currency, onCurrency }: BalancesProps) {
   const t = useT();
+  const money = useMoneyText();
   const both = [balances.THB, balances.USD];
   return (
     <View className="gap-item">
@@ -69,7 +72,7 @@ export function Balances({ balances, currency, onCurrency }: BalancesProps) {
           <Banner
             key={balance.currency}
             tone="loss"
-            title={t('cash.owedTitle', { amount: formatMoney(balance.owed, balance.currency) })}
+            title={t('cash.owedTitle', { amount: money(balance.owed, balance.currency) })}
             message={t('cash.owedMessage')}
           />
         ))}
@@ -92,7 +95,7 @@ export function Balances({ balances, currency, onCurrency }: BalancesProps) {
                 {t(`cash.${balance.currency}`)}
               </Text>
               <Figure fit size="tile" tone={tone}>
-                {formatMoney(dec(balance.available).plus(balance.onHold), balance.currency)}
+                {money(dec(balance.available).plus(balance.onHold), balance.currency)}
               </Figure>
             </Tap>
           );

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { refreshSubjects } from '@/api/cache';
 import { useCash, useTransfers } from '@/api/hooks/cash';
 import { useMoneyGate } from '@/api/hooks/money-gate';
-import { GateBanner } from '@/components/finance';
+import { BalanceToggle, ConnectionBanner, GateBanner } from '@/components/finance';
 import {
   Button,
   EmptyState,
@@ -26,12 +26,17 @@ function Overview() {
   const t = useT();
   const navigation = useAppNavigation();
   const block = useMoneyGate('transfer');
+  const cash = useCash();
   const [currency, setCurrency] = useState<CashCurrency>('THB');
   const action = { size: 'small', className: 'grow', disabled: block !== null } as const;
   return (
     <View className="gap-item pt-2">
-      <GateBanner block={block} />
-      <Loaded query={useCash()} skeleton={<Skeleton className="h-64" />}>
+      {block === 'offline' ? (
+        <ConnectionBanner asOf={cash.data && new Date(cash.dataUpdatedAt)} />
+      ) : (
+        <GateBanner block={block} />
+      )}
+      <Loaded query={cash} skeleton={<Skeleton className="h-64" />}>
         {(balances) => (
           <Balances balances={balances} currency={currency} onCurrency={setCurrency} />
         )}
@@ -69,7 +74,7 @@ function Overview() {
 export function CashScreen() {
   const t = useT();
   return (
-    <Screen scroll={false} header={<Header title={t('cash.title')} />}>
+    <Screen scroll={false} header={<Header title={t('cash.title')} actions={<BalanceToggle />} />}>
       <PagedList
         query={useTransfers()}
         header={<Overview />}

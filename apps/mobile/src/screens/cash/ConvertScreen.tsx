@@ -1,7 +1,6 @@
 import { ApiFailure } from '@sft/client';
 import type { ConversionQuote } from '@sft/contract';
 import { dec, formatMoney, formatPrice, truncate } from '@sft/domain';
-import { useEffect, useState } from 'react';
 import { createConversion, useConversionQuote } from '@/api/hooks/cash';
 import { useRates } from '@/api/hooks/rates';
 import { serverNow } from '@/api/server-clock';
@@ -9,18 +8,12 @@ import { useMoneyRequest } from '@/components/confirmation';
 import { DetailRow } from '@/components/ui';
 import { useT } from '@/i18n';
 import { useAppNavigation, useParams } from '@/navigation/hooks';
+import { useSecondsUntil } from '@/shell/use-seconds-until';
 import { AmountStep } from './AmountStep';
 import { ReviewStep } from './ReviewStep';
 import { useCashAmount } from './use-cash-amount';
 
-function useSecondsUntil(instant: string): number {
-  const [now, setNow] = useState(serverNow);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(serverNow()), 1000);
-    return () => clearInterval(timer);
-  }, []);
-  return Math.floor((Date.parse(instant) - now.getTime()) / 1000);
-}
+const serverNowMs = () => serverNow().getTime();
 
 interface QuoteReviewProps {
   quote: ConversionQuote;
@@ -31,7 +24,7 @@ interface QuoteReviewProps {
 function QuoteReview({ quote, onBack, onRenew }: QuoteReviewProps) {
   const t = useT();
   const navigation = useAppNavigation();
-  const seconds = useSecondsUntil(quote.expiresAt);
+  const seconds = useSecondsUntil(Date.parse(quote.expiresAt), serverNowMs);
   const request = useMoneyRequest({
     kind: 'conversion',
     send: ({ confirmation, key }) =>

@@ -1,12 +1,20 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { Transfer } from '@sft/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useMoneyGate } from '@/api/hooks/money-gate';
 import { ConfirmationSheet, type ConfirmedRequest } from '@/components/confirmation';
 import { GateBanner } from '@/components/finance';
-import { Banner, Button, Figure, Header, Panel, Screen, Text, useBackKey } from '@/components/ui';
-import { useFailureText, useT } from '@/i18n';
+import {
+  Button,
+  FailureBanner,
+  Figure,
+  Header,
+  Panel,
+  Screen,
+  Text,
+  useBackKey,
+} from '@/components/ui';
+import { useT } from '@/i18n';
 
 interface ReviewStepProps {
   direction: Transfer['direction'];
@@ -29,7 +37,6 @@ export function ReviewStep({
   children,
 }: ReviewStepProps) {
   const t = useT();
-  const failureText = useFailureText();
   const block = useMoneyGate('transfer');
   const kind = t(`cash.kind_${direction}`);
   const action = (!request.busy && instead) || {
@@ -42,14 +49,14 @@ export function ReviewStep({
     request.clearError();
     onBack();
   }
-  useBackKey(useIsFocused(), back);
+  useBackKey(true, back);
 
   return (
     <Screen
       header={<Header title={t('cash.review')} onBack={back} />}
       footer={
         <>
-          {request.error && <Banner tone="loss" message={failureText(request.error)} />}
+          <FailureBanner error={request.error} />
           <Button {...action} busy={request.busy} disabled={block !== null} />
         </>
       }

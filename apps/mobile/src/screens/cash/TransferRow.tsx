@@ -1,6 +1,7 @@
 import type { Transfer } from '@sft/contract';
-import { dec, formatMoney, formatTime } from '@sft/domain';
+import { dec, formatTime } from '@sft/domain';
 import { View } from 'react-native';
+import { useMoneyText } from '@/components/finance';
 import { Figure, ListRow, Text } from '@/components/ui';
 import { useT } from '@/i18n';
 import { useAppNavigation } from '@/navigation/hooks';
@@ -9,12 +10,13 @@ import { DIRECTION_ICONS, STATUS_TONES } from './transfer-look';
 
 export function TransferRow({ transfer, previousAt }: { transfer: Transfer; previousAt?: string }) {
   const t = useT();
+  const money = useMoneyText();
   const navigation = useAppNavigation();
   const { id, direction, amount, currency, conversion, status, createdAt } = transfer;
   const change = conversion
-    ? formatMoney(conversion.proceeds, conversion.currency, { signed: true })
-    : formatMoney(direction === 'deposit' ? amount : dec(amount).neg(), currency, { signed: true });
-  const paid = conversion ? ` · ${t('cash.paid', { amount: formatMoney(amount, currency) })}` : '';
+    ? money(conversion.proceeds, conversion.currency, { signed: true })
+    : money(direction === 'deposit' ? amount : dec(amount).neg(), currency, { signed: true });
+  const paid = conversion ? ` · ${t('cash.paid', { amount: money(amount, currency) })}` : '';
   return (
     <View>
       <DayHeading at={createdAt} previousAt={previousAt} />

@@ -1,8 +1,9 @@
-import { findBank, formatMoney } from '@sft/domain';
+import { formatMoney } from '@sft/domain';
 import { useState } from 'react';
 import { createTransfer } from '@/api/hooks/cash';
 import { useMe } from '@/api/hooks/me';
 import { useMoneyRequest } from '@/components/confirmation';
+import { bankAccountText } from '@/components/identity';
 import { DetailRow } from '@/components/ui';
 import { useT } from '@/i18n';
 import { useAppNavigation, useParams } from '@/navigation/hooks';
@@ -27,7 +28,7 @@ export function TransferScreen() {
   });
 
   const link = useMe().data?.bankLink;
-  const account = link ? `${findBank(link.bankCode)?.shortName ?? ''} ${link.accountMasked}` : '';
+  const account = link ? bankAccountText(link) : '';
   const wallet = t('cash.wallet', { currency });
 
   if (!reviewed) {

@@ -112,7 +112,10 @@ export function TransferStatusScreen() {
         transfer?.status === 'failed' ? (
           <Button label={t('ui.retry')} onPress={() => tryAgain(transfer)} />
         ) : (
-          <Button label={t('ui.done')} onPress={goBack} />
+          <Button
+            label={t(transfer?.status === 'done' ? 'ui.done' : 'cash.gotIt')}
+            onPress={goBack}
+          />
         )
       }
     >

@@ -7,11 +7,11 @@ import {
 } from '@sft/contract';
 import { bangkokDay } from '@sft/domain';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAckDisclosures, useDisclosures } from '@/api/hooks/disclosures';
 import { serverNow } from '@/api/server-clock';
-import { FailureBanner, PageTitle, useFormCheck } from '@/components/identity';
-import { Button, Field, FieldError, Loaded, Skeleton } from '@/components/ui';
+import { PageTitle, useFormCheck } from '@/components/identity';
+import { Button, FailureBanner, Field, FieldError, Loaded, Skeleton } from '@/components/ui';
 import { useT } from '@/i18n';
 import { Consent } from './Consent';
 import { ContactRow } from './ContactRow';
@@ -20,6 +20,10 @@ import { StepScreen } from './StepScreen';
 import type { StepProps } from './wizard';
 
 const NUMBER_MAX_LENGTH = 32;
+
+const styles = StyleSheet.create({
+  address: { minHeight: 96, lineHeight: 24, textAlignVertical: 'top' },
+});
 
 export function DetailsStep({ wizard }: StepProps) {
   const t = useT();
@@ -97,6 +101,8 @@ export function DetailsStep({ wizard }: StepProps) {
         {...field('address')}
         label={t('onboarding.address')}
         autoComplete="street-address"
+        multiline
+        style={styles.address}
         maxLength={ADDRESS_MAX_LENGTH}
       />
       <View>

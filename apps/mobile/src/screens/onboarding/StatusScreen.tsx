@@ -6,8 +6,7 @@ import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle
 import { View } from 'react-native';
 import { refreshSubjects } from '@/api/cache';
 import { useRetryMandate } from '@/api/hooks/kyc';
-import { FailureBanner } from '@/components/identity';
-import { Banner, Button, Header, Icon, Panel, Screen, Text } from '@/components/ui';
+import { Banner, Button, FailureBanner, Header, Icon, Panel, Screen, Text } from '@/components/ui';
 import { useT } from '@/i18n';
 import { useAppNavigation, useGoBack } from '@/navigation/hooks';
 import { ReviewerNote } from './ReviewerNote';
@@ -110,11 +109,11 @@ export function StatusScreen({
         </>
       }
     >
-      <View className="items-center gap-2 pb-4 pt-6" aria-live="polite">
+      <View className="items-center gap-2 pb-4 pt-6">
         <View className={`mb-2 h-24 w-24 items-center justify-center rounded-pill ${wash}`}>
           <Icon icon={icon} tone={tone} size={48} weight="fill" />
         </View>
-        <Text variant="sheet-title" className="text-center">
+        <Text variant="sheet-title" aria-live="polite" className="text-center">
           {t(`onboarding.${stage}Title`)}
         </Text>
         <Text tone="ink-quiet" className="text-center">

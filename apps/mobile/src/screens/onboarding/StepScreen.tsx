@@ -1,7 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import { ONBOARDING_STEPS } from '@sft/contract';
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
 import { Banner, Button, Header, Screen, StepBar, useBackKey } from '@/components/ui';
 import { useFailureText, useT } from '@/i18n';
 import type { StepProps } from './wizard';
@@ -17,15 +15,14 @@ export function StepScreen({ wizard, footer, onBack = wizard.back, children }: S
   const failureText = useFailureText();
   const [number, count] = [ONBOARDING_STEPS.indexOf(wizard.step) + 1, ONBOARDING_STEPS.length];
   const progress = t('onboarding.stepCount', { number, count });
-  // Android's back button only: in a browser, Escape belongs to whatever sheet is open.
-  useBackKey(useIsFocused() && Platform.OS === 'android', onBack);
+  useBackKey(true, onBack);
   return (
     <Screen
       testID={`onboarding-${wizard.step}`}
       header={
         <>
           <Header
-            title={progress}
+            title={`${number}/${count}`}
             onBack={onBack}
             actions={
               <Button

@@ -1,15 +1,19 @@
+import type { PlanOffer } from '@sft/contract';
 import { formatMoney } from '@sft/domain';
 import { View } from 'react-native';
 import { useInsights } from '@/api/hooks/insights';
 import { useMe } from '@/api/hooks/me';
 import { usePlanModels } from '@/api/hooks/plans';
 import { Loaded, Section, StepBar, Text } from '@/components/ui';
-import { useLanguage, useT } from '@/i18n';
+import { useLanguage, useT, type Translate } from '@/i18n';
 import { useAppNavigation } from '@/navigation/hooks';
 import { OfferCard } from './OfferCard';
 import { ShowMore } from './ShowMore';
 
 const RISK_LEVELS = 5;
+
+const termsOf = (t: Translate, offer: Pick<PlanOffer, 'riskLevel' | 'minAmount'>) =>
+  t('plans.offerTerms', { level: offer.riskLevel, amount: formatMoney(offer.minAmount, 'THB') });
 
 export function Models() {
   const t = useT();
@@ -27,10 +31,7 @@ export function Models() {
               <OfferCard
                 key={model.id}
                 title={model.name[language]}
-                subtitle={t('plans.offerTerms', {
-                  level: model.riskLevel,
-                  amount: formatMoney(model.minAmount, 'THB'),
-                })}
+                subtitle={termsOf(t, model)}
                 badge={model.riskLevel === userLevel ? t('plans.yourLevel') : undefined}
                 onPress={() => navigation.navigate('StartPlan', { modelId: model.id })}
               >
@@ -60,15 +61,18 @@ export function Themes() {
       <Loaded query={query}>
         {() => (
           <View className="gap-2">
-            {themes?.map(({ id, title, summary, instruments }) => (
+            {themes?.map(({ id, title, summary, instruments, plan }) => (
               <OfferCard
                 key={id}
                 title={title[language]}
-                subtitle={instruments.map(({ symbol }) => symbol).join(' · ')}
+                subtitle={plan ? termsOf(t, plan) : t('insights.themeClosed')}
                 onPress={() => navigation.navigate('StartPlan', { themeId: id })}
               >
                 <Text variant="note" tone="ink-soft" numberOfLines={2}>
                   {summary[language]}
+                </Text>
+                <Text variant="tag" tone="ink-quiet" numberOfLines={1}>
+                  {instruments.map(({ symbol }) => symbol).join(' · ')}
                 </Text>
               </OfferCard>
             ))}

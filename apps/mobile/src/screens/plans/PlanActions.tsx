@@ -6,13 +6,12 @@ import { useMoneyGate } from '@/api/hooks/money-gate';
 import { closePlan, useSetPlanPaused } from '@/api/hooks/plans';
 import { ConfirmationSheet, useConfirmation } from '@/components/confirmation';
 import { GateBanner } from '@/components/finance';
-import { Banner, Button, ConfirmSheet } from '@/components/ui';
-import { useFailureText, useLanguage, useT } from '@/i18n';
+import { Button, ConfirmSheet, FailureBanner } from '@/components/ui';
+import { useLanguage, useT } from '@/i18n';
 
 export function PlanActions({ plan }: { plan: RoboPlan }) {
   const t = useT();
   const language = useLanguage();
-  const failureText = useFailureText();
   const block = useMoneyGate('trade');
   const setPaused = useSetPlanPaused(plan.id);
   const [isAsking, setAsking] = useState(false);
@@ -21,12 +20,11 @@ export function PlanActions({ plan }: { plan: RoboPlan }) {
     onDone: () => void refreshMoney(),
   });
   const isActive = plan.status === 'active';
-  const error = closing.error ?? setPaused.error;
 
   return (
     <>
       <GateBanner block={block} />
-      {error && <Banner tone="loss" message={failureText(error)} />}
+      <FailureBanner error={closing.error ?? setPaused.error} />
       <View className="flex-row gap-2">
         <Button
           className="flex-1"

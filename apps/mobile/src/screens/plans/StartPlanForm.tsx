@@ -5,59 +5,33 @@ import {
   DRIFT_LIMIT_POINTS,
   formatDate,
   formatMoney,
-  formatPercent,
-  formatRate,
   isGateRefusal,
   nextPlanDate,
   type Refusal,
 } from '@sft/domain';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useOwedDisclosures } from '@/api/hooks/disclosures';
 import { useMoneyGate } from '@/api/hooks/money-gate';
 import { startPlan } from '@/api/hooks/plans';
 import { serverNow } from '@/api/server-clock';
 import { ConfirmationSheet, useMoneyRequest } from '@/components/confirmation';
 import { DisclosureSheet } from '@/components/disclosure';
-import { GateBanner, instrumentName } from '@/components/finance';
+import { GateBanner } from '@/components/finance';
 import {
   Banner,
   Button,
   Checkbox,
+  FailureBanner,
   Field,
-  Figure,
   Header,
-  ListRow,
+  LeaveGuard,
   Screen,
-  Section,
   Text,
 } from '@/components/ui';
 import { useFailureText, useLanguage, useT } from '@/i18n';
 import { useAppNavigation } from '@/navigation/hooks';
+import { OfferFunds } from './OfferFunds';
 import { usePlanForm } from './use-plan-form';
-import { FundDot, WeightBar } from './WeightBar';
-
-function OfferFunds({ funds }: Pick<PlanOffer, 'funds'>) {
-  const t = useT();
-  const language = useLanguage();
-  return (
-    <Section title={t('plans.funds')}>
-      <WeightBar percents={funds.map(({ targetPercent }) => targetPercent)} />
-      {funds.map((fund, index) => {
-        const name = instrumentName(fund, language);
-        const rate = formatRate(fund.feeRate);
-        return (
-          <ListRow
-            key={fund.instrumentId}
-            leading={<FundDot index={index} />}
-            title={fund.symbol}
-            subtitle={dec(fund.feeRate).eq(0) ? name : t('plans.fundFee', { name, rate })}
-            trailing={<Figure>{formatPercent(fund.targetPercent, { decimals: 1 })}</Figure>}
-          />
-        );
-      })}
-    </Section>
-  );
-}
 
 /** What no field can put right. The account gate has its own banner. */
 function Obstacle({ refusal }: { refusal: Refusal | null }) {
@@ -72,26 +46,34 @@ function Obstacle({ refusal }: { refusal: Refusal | null }) {
 
 interface StartPlanFormProps {
   offer: PlanOffer;
+  /** Free baht. */
+  cash: string;
   choice: { modelId?: string; themeId?: string };
 }
 
-export function StartPlanForm({ offer, choice }: StartPlanFormProps) {
+export function StartPlanForm({ offer, cash, choice }: StartPlanFormProps) {
   const t = useT();
   const language = useLanguage();
   const failureText = useFailureText();
   const navigation = useAppNavigation();
   const block = useMoneyGate('trade');
-  const form = usePlanForm(offer);
+  const form = usePlanForm(offer, cash);
   const { draft, refusal, exceededLevel } = form;
   const topics = [...new Set(offer.funds.map(({ assetClass }) => assetClass))];
   const owedDisclosures = useOwedDisclosures(topics);
   const [isReading, setReading] = useState(false);
+  const [planId, setPlanId] = useState<string>();
   const request = useMoneyRequest({
     kind: 'plan',
     send: ({ confirmation, key }) => startPlan({ ...choice, ...draft, confirmation }, key),
-    onDone: ({ id }) => navigation.replace('PlanDetail', { planId: id }),
+    onDone: ({ id }) => setPlanId(id),
   });
+  // After a render, so that the guard against leaving is off.
+  useEffect(() => {
+    if (planId) navigation.replace('PlanDetail', { planId });
+  }, [navigation, planId]);
 
+  const needsCash = dec(cash).lt(offer.minAmount) || refusal?.code === 'insufficient_cash';
   const name = offer.name[language];
   const today = bangkokDay(serverNow());
   const errorOf = (field: string, typed: string) =>
@@ -113,7 +95,7 @@ export function StartPlanForm({ offer, choice }: StartPlanFormProps) {
       }
       footer={
         <>
-          {request.error && <Banner tone="loss" message={failureText(request.error)} />}
+          <FailureBanner error={request.error} />
           {exceededLevel && (
             <Checkbox
               label={t('plans.understand', { planLevel: offer.riskLevel, level: exceededLevel })}
@@ -124,7 +106,7 @@ export function StartPlanForm({ offer, choice }: StartPlanFormProps) {
           <Button
             label={t('plans.start')}
             disabled={block !== null || !form.isReady}
-            busy={request.busy}
+            busy={request.busy || planId !== undefined}
             onPress={owedDisclosures.length > 0 ? () => setReading(true) : request.start}
           />
         </>
@@ -135,16 +117,16 @@ export function StartPlanForm({ offer, choice }: StartPlanFormProps) {
       <Field
         label={t('plans.initialAmount')}
         inputMode="decimal"
-        suffix="THB"
+        suffix={t('plans.baht')}
         value={form.initialText}
         onChangeText={form.setInitialText}
         error={errorOf('initialAmount', form.initialText)}
         hint={t('plans.initialHint', {
           minimum: formatMoney(offer.minAmount, 'THB'),
-          available: form.cash ? formatMoney(form.cash, 'THB') : '…',
+          available: formatMoney(cash, 'THB'),
         })}
       />
-      {form.cash && dec(form.cash).lt(offer.minAmount) && !block && (
+      {needsCash && !block && (
         <Button
           label={t('plans.deposit')}
           variant="secondary"
@@ -155,7 +137,7 @@ export function StartPlanForm({ offer, choice }: StartPlanFormProps) {
       <Field
         label={t('plans.monthlyOptional')}
         inputMode="decimal"
-        suffix="THB"
+        suffix={t('plans.baht')}
         value={form.monthlyText}
         onChangeText={form.setMonthlyText}
         error={errorOf('monthlyAmount', form.monthlyText)}
@@ -171,6 +153,7 @@ export function StartPlanForm({ offer, choice }: StartPlanFormProps) {
         onClose={() => setReading(false)}
         onAccepted={request.start}
       />
+      <LeaveGuard when={!planId && form.initialText !== ''} />
       <ConfirmationSheet request={request} summary={summary} />
     </Screen>
   );

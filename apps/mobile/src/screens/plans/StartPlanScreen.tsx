@@ -1,3 +1,4 @@
+import { useCash } from '@/api/hooks/cash';
 import { usePlanOffer } from '@/api/hooks/plans';
 import { EmptyState, Header, Loaded, Screen } from '@/components/ui';
 import { useT } from '@/i18n';
@@ -8,12 +9,14 @@ export function StartPlanScreen() {
   const t = useT();
   const { modelId, themeId } = useParams<'StartPlan'>();
   const query = usePlanOffer({ modelId, themeId });
-  if (query.data) {
-    return <StartPlanForm offer={query.data} choice={themeId ? { themeId } : { modelId }} />;
+  const cash = useCash();
+  if (query.data && cash.data) {
+    const choice = themeId ? { themeId } : { modelId };
+    return <StartPlanForm offer={query.data} cash={cash.data.THB.available} choice={choice} />;
   }
   return (
     <Screen header={<Header leading="close" />}>
-      <Loaded query={query}>
+      <Loaded<unknown> query={query.data ? cash : query}>
         {() => <EmptyState drawing="plans" title={t('refusal.unknown_plan')} />}
       </Loaded>
     </Screen>

@@ -2,7 +2,6 @@ import type { PlanOffer } from '@sft/contract';
 import { checkPlan, isAboveRiskLevel, parseAmount, type Refusal } from '@sft/domain';
 import { useState } from 'react';
 import { useMe } from '@/api/hooks/me';
-import { usePortfolio } from '@/api/hooks/portfolio';
 import { serverNow } from '@/api/server-clock';
 
 function readAmount(typed: string, field: string) {
@@ -14,12 +13,11 @@ function readAmount(typed: string, field: string) {
 }
 
 /** The start form, judged by the server's own rule. Disclosures are settled after the button. */
-export function usePlanForm(offer: PlanOffer) {
+export function usePlanForm(offer: PlanOffer, cash: string) {
   const [initialText, setInitialText] = useState('');
   const [monthlyText, setMonthlyText] = useState('');
   const [acceptRisk, setAcceptRisk] = useState(false);
   const user = useMe().data;
-  const cash = usePortfolio().data?.cash.find(({ currency }) => currency === 'THB')?.available;
 
   const initial = readAmount(initialText, 'initialAmount');
   const monthly = readAmount(monthlyText, 'monthlyAmount');
@@ -29,7 +27,7 @@ export function usePlanForm(offer: PlanOffer) {
     atsStatus: user.bankLink?.atsStatus ?? null,
     disclosureAcked: true,
   };
-  const facts = investor && cash ? { offer, investor, cash, now: serverNow() } : null;
+  const facts = investor ? { offer, investor, cash, now: serverNow() } : null;
   const refusal: Refusal | null =
     initial.refusal ?? monthly.refusal ?? (facts && checkPlan(draft, facts));
 
@@ -40,7 +38,6 @@ export function usePlanForm(offer: PlanOffer) {
     setMonthlyText,
     setAcceptRisk,
     draft,
-    cash,
     refusal,
     isReady: facts !== null && refusal === null,
     /** The user's level, when the plan is above it. */

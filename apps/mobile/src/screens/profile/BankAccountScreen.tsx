@@ -4,18 +4,15 @@ import { useState } from 'react';
 import { requestBankChange, useKyc, useRetryMandate } from '@/api/hooks/kyc';
 import { useMe } from '@/api/hooks/me';
 import { ConfirmationSheet } from '@/components/confirmation';
-import {
-  BankAccountFields,
-  FailureBanner,
-  useFormCheck,
-  usePinRequest,
-} from '@/components/identity';
+import { BankAccountFields, useFormCheck, usePinRequest } from '@/components/identity';
 import {
   Badge,
   Banner,
   Button,
+  FailureBanner,
   Figure,
   Header,
+  LeaveGuard,
   Loaded,
   Panel,
   Screen,
@@ -103,6 +100,7 @@ export function BankAccountScreen() {
           <BankAccountFields value={account} onChange={setAccount} errorOf={form.errorOf} />
         </>
       )}
+      <LeaveGuard when={mayChange && account.accountNumber !== ''} />
       <ConfirmationSheet request={request} summary={t('profile.changeBank')} />
     </Screen>
   );

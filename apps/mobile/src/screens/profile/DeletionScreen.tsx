@@ -13,10 +13,11 @@ import { View } from 'react-native';
 import { deleteAccount, useClosingChecklist } from '@/api/hooks/deletion';
 import { useMe } from '@/api/hooks/me';
 import { ConfirmationSheet, useConfirmation } from '@/components/confirmation';
-import { FailureBanner, PageTitle } from '@/components/identity';
+import { PageTitle } from '@/components/identity';
 import {
   Button,
   ConfirmSheet,
+  FailureBanner,
   Header,
   ListRow,
   Loaded,

@@ -3,13 +3,8 @@ import { useState } from 'react';
 import { useMe } from '@/api/hooks/me';
 import { savePassword } from '@/api/hooks/security';
 import { ConfirmationSheet } from '@/components/confirmation';
-import {
-  FailureBanner,
-  NewPasswordField,
-  useFormCheck,
-  usePinRequest,
-} from '@/components/identity';
-import { Button, Header, Screen, showToast, Text } from '@/components/ui';
+import { NewPasswordField, useFormCheck, usePinRequest } from '@/components/identity';
+import { Button, FailureBanner, Header, Screen, showToast, Text } from '@/components/ui';
 import { useT } from '@/i18n';
 import { useGoBack } from '@/navigation/hooks';
 

@@ -6,8 +6,19 @@ import { requestPhoneChange, useKyc } from '@/api/hooks/kyc';
 import { useMe } from '@/api/hooks/me';
 import { checkPin, useRequestContactCode } from '@/api/hooks/security';
 import { ConfirmationSheet } from '@/components/confirmation';
-import { CodeEntry, FailureBanner, useFormCheck, usePinRequest } from '@/components/identity';
-import { Button, DetailRow, Field, Header, Loaded, Panel, Screen, Text } from '@/components/ui';
+import { CodeEntry, useFormCheck, usePinRequest } from '@/components/identity';
+import {
+  Button,
+  DetailRow,
+  FailureBanner,
+  Field,
+  Header,
+  Loaded,
+  Panel,
+  Screen,
+  Text,
+  useBackKey,
+} from '@/components/ui';
 import { useT } from '@/i18n';
 import { ChangeReview, latestChange } from './ChangeReview';
 
@@ -31,10 +42,12 @@ export function PhoneNumberScreen() {
   const change = latestChange(kyc.data, 'phone_change');
   const mayChange = kyc.data !== undefined && change?.status !== 'pending' && !proof;
   const start = () => form.attempt() && request.start();
+  const backToForm = () => setProof(undefined);
+  useBackKey(proof !== undefined, backToForm);
 
   return (
     <Screen
-      header={<Header title={t('kyc.phone')} onBack={proof && (() => setProof(undefined))} />}
+      header={<Header title={t('kyc.phone')} onBack={proof && backToForm} />}
       footer={mayChange && <Button label={t('kyc.sendCode')} busy={request.busy} onPress={start} />}
     >
       <Panel className="py-2">

@@ -1,11 +1,5 @@
 import type { User } from '@sft/contract';
-import {
-  findBank,
-  formatDate,
-  formatPhone,
-  isRiskScoreExpired,
-  riskScoreExpiresAt,
-} from '@sft/domain';
+import { formatDate, formatPhone, isRiskScoreExpired, riskScoreExpiresAt } from '@sft/domain';
 import { BankIcon } from 'phosphor-react-native/src/icons/Bank';
 import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
 import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
@@ -17,7 +11,7 @@ import { View } from 'react-native';
 import { useMe } from '@/api/hooks/me';
 import { serverNow } from '@/api/server-clock';
 import { signOut } from '@/api/session';
-import { RiskCard } from '@/components/identity';
+import { bankAccountText, RiskCard } from '@/components/identity';
 import {
   Avatar,
   Button,
@@ -80,13 +74,13 @@ function Account({ user }: { user: User }) {
             <ListRow
               icon={DeviceMobileIcon}
               title={t('kyc.phone')}
-              value={formatPhone(phone)}
+              subtitle={formatPhone(phone)}
               onPress={() => navigation.navigate('PhoneNumber')}
             />
             <ListRow
               icon={BankIcon}
               title={t('profile.bankAccount')}
-              value={`${findBank(bankLink.bankCode)?.shortName ?? ''} ${bankLink.accountMasked}`}
+              subtitle={bankAccountText(bankLink)}
               onPress={() => navigation.navigate('BankAccount')}
             />
           </>

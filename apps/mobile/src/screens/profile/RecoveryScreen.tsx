@@ -7,13 +7,22 @@ import { useMe } from '@/api/hooks/me';
 import { useRecoverAccount, useRequestRecoveryCode } from '@/api/hooks/security';
 import {
   CodeEntry,
-  FailureBanner,
   NewPasswordField,
   NewPinPad,
   PageTitle,
   useFormCheck,
 } from '@/components/identity';
-import { Button, Field, Header, Screen, Segmented, showToast, Text } from '@/components/ui';
+import {
+  Button,
+  FailureBanner,
+  Field,
+  Header,
+  Screen,
+  Segmented,
+  showToast,
+  Text,
+  useBackKey,
+} from '@/components/ui';
 import { useT } from '@/i18n';
 import { useAppNavigation, useGoBack } from '@/navigation/hooks';
 import { useUserId } from '@/stores/session';
@@ -56,6 +65,8 @@ function Recovery({ forgotten, contact = '' }: { forgotten: Kind; contact?: stri
     setChoosingPin(false);
     recover.reset();
   }
+
+  useBackKey(choosingPin || awaited !== undefined, backToForm);
 
   function proceed() {
     if (!form.attempt()) return;
@@ -109,7 +120,7 @@ function Recovery({ forgotten, contact = '' }: { forgotten: Kind; contact?: stri
       </View>
       <Field
         {...field('to')}
-        label={t('recovery.contact')}
+        label={t('signIn.login')}
         inputMode="email"
         autoCapitalize="none"
         autoComplete="username"

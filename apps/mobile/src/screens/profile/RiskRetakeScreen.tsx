@@ -1,23 +1,29 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import type { AnswerScore } from '@sft/contract';
 import { CRYPTO_MIN_RISK_LEVEL, SUITABILITY_QUESTION_COUNT } from '@sft/domain';
 import { useState } from 'react';
 import { useRetakeQuestionnaire } from '@/api/hooks/security';
-import { FailureBanner, PageTitle, Question, RiskCard } from '@/components/identity';
-import { Button, ConfirmSheet, Header, Screen, StepBar } from '@/components/ui';
+import { PageTitle, Question, RiskCard } from '@/components/identity';
+import {
+  Button,
+  FailureBanner,
+  Header,
+  LeaveGuard,
+  Screen,
+  StepBar,
+  useBackKey,
+} from '@/components/ui';
 import { useT } from '@/i18n';
-import { useAppNavigation, useGoBack } from '@/navigation/hooks';
+import { useGoBack } from '@/navigation/hooks';
 
 export function RiskRetakeScreen() {
   const t = useT();
-  const navigation = useAppNavigation();
   const goBack = useGoBack();
   const [answers, setAnswers] = useState<AnswerScore[]>([]);
   const [index, setIndex] = useState(0);
-  const [leaving, setLeaving] = useState<NavigationAction>();
   const retake = useRetakeQuestionnaire();
   const level = retake.data?.riskLevel;
-  usePreventRemove(answers.length > 0 && !level, ({ data }) => setLeaving(data.action));
+  const previous = () => setIndex(index - 1);
+  useBackKey(index > 0 && !level, previous);
 
   if (level) {
     return (
@@ -39,10 +45,7 @@ export function RiskRetakeScreen() {
     <Screen
       header={
         <>
-          <Header
-            title={t('profile.questionnaire')}
-            onBack={index > 0 ? () => setIndex(index - 1) : goBack}
-          />
+          <Header title={t('profile.questionnaire')} onBack={index > 0 ? previous : goBack} />
           <StepBar
             count={count}
             filled={number}
@@ -70,13 +73,10 @@ export function RiskRetakeScreen() {
           setAnswers([...answers.slice(0, index), answer, ...answers.slice(number)])
         }
       />
-      <ConfirmSheet
-        open={leaving !== undefined}
-        onClose={() => setLeaving(undefined)}
+      <LeaveGuard
+        when={answers.length > 0}
         title={t('profile.discardTitle')}
         message={t('profile.discardMessage')}
-        confirmLabel={t('profile.discard')}
-        onConfirm={() => leaving && navigation.dispatch(leaving)}
       />
     </Screen>
   );

@@ -11,8 +11,8 @@ import {
   useSavePin,
 } from '@/api/hooks/security';
 import { ConfirmationSheet } from '@/components/confirmation';
-import { FailureBanner, NewPinPad, usePinRequest } from '@/components/identity';
-import { ListRow, Section, Sheet, showToast, SwitchRow } from '@/components/ui';
+import { NewPinPad, usePinRequest } from '@/components/identity';
+import { FailureBanner, ListRow, Section, Sheet, showToast, SwitchRow } from '@/components/ui';
 import { useT } from '@/i18n';
 import { useAppNavigation } from '@/navigation/hooks';
 
