@@ -1,6 +1,6 @@
 import { button, expect, expectAccessible, shown, test } from '../harness';
 
-test('an investor signs in by password, and the menu leads to notification settings', async ({
+test('an investor signs in by password, reaches the link that they opened, and the menu leads to notification settings', async ({
   page,
   standin,
 }) => {
@@ -16,6 +16,8 @@ test('an investor signs in by password, and the menu leads to notification setti
   await page.getByLabel('Password', { exact: true }).fill(password);
   await button(page, 'Sign in').click();
 
+  await expect(page.getByRole('tab', { name: 'Orders' })).toHaveAttribute('aria-selected', 'true');
+  await page.getByRole('tab', { name: 'Home' }).click();
   await expect(page.getByTestId('portfolio-total')).toHaveText('฿10,000.00');
   await expect(button(page, 'Fund account')).toBeEnabled();
   await button(page, 'Hide balances').click();

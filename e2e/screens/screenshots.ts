@@ -1,9 +1,15 @@
 import { fileURLToPath } from 'node:url';
-import { tour, type Look } from './tour';
+import { tour, type Look, type Stop } from './tour';
 
 const FOLDER = fileURLToPath(new URL('../../screenshots', import.meta.url));
 
-const LOOKS: Record<'app' | 'console', Look[]> = {
+const WIDE: Look[] = [
+  { scheme: 'light', width: 1024, large: true },
+  { scheme: 'dark', width: 1440 },
+  { scheme: 'light', width: 1440 },
+];
+
+const LOOKS: Record<Stop['product'], Look[]> = {
   app: [
     { scheme: 'light', width: 360, large: true },
     { scheme: 'light', width: 360 },
@@ -11,11 +17,8 @@ const LOOKS: Record<'app' | 'console', Look[]> = {
     { scheme: 'dark', width: 390 },
     { scheme: 'light', width: 390 },
   ],
-  console: [
-    { scheme: 'light', width: 1024, large: true },
-    { scheme: 'dark', width: 1440 },
-    { scheme: 'light', width: 1440 },
-  ],
+  desktop: WIDE,
+  console: WIDE,
 };
 
 tour(async ({ page, name, language, product, wear }) => {

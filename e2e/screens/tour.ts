@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Language } from '@sft/messages';
 import { test } from '../harness';
 import { DESK } from '../harness/console';
-import { appJourneys, consoleJourneys } from './journeys';
+import { appJourneys, consoleJourneys, desktopJourneys } from './journeys';
 import { createStage } from './stage';
 
 export interface Look {
@@ -16,13 +16,14 @@ export interface Stop {
   /** The journey and the state, such as `ticket-review`. */
   name: string;
   language: Language;
-  product: 'app' | 'console';
+  product: 'app' | 'desktop' | 'console';
   wear(look: Look): Promise<void>;
 }
 
 const LOCALES = { th: 'th-TH', en: 'en-GB' };
 const PRODUCTS = [
   { product: 'app', journeys: appJourneys, viewport: { width: 360, height: 740 } },
+  { product: 'desktop', journeys: desktopJourneys, viewport: DESK },
   { product: 'console', journeys: consoleJourneys, viewport: DESK },
 ] as const;
 const HEIGHTS: Record<number, number> = { 360: 740, 390: 844 };

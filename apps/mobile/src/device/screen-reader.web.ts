@@ -1,5 +1,9 @@
 import type { ScreenReader } from './interfaces';
 
+// A button that turns busy loses the focus before its sheet opens.
+let lastFocused: EventTarget | null = null;
+document.addEventListener('focusin', ({ target }) => (lastFocused = target));
+
 export const screenReader: ScreenReader = {
   // A browser reads only live regions.
   announce: () => undefined,
@@ -12,7 +16,7 @@ export const screenReader: ScreenReader = {
   },
 
   markPlace() {
-    const place = document.activeElement;
+    const place = lastFocused;
     const goBack = () => place instanceof HTMLElement && place.focus({ preventScroll: true });
     // It can take the focus only once it has been drawn within reach again.
     return () => void requestAnimationFrame(goBack);

@@ -1,10 +1,12 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { UnsettledRequests } from '@/components/confirmation';
-import { BeneathSheets } from '@/components/ui';
+import { BeneathSheets, Header } from '@/components/ui';
 import { useT } from '@/i18n';
+import { CrashBoundary } from '@/shell/CrashBoundary';
 import { useUserId } from '@/stores/session';
 import { usePalette, useScheme } from '@/theme';
 import { linking } from './linking';
@@ -12,6 +14,10 @@ import { MainNavigator } from './MainNavigator';
 import { stackScreens } from './screens';
 
 const Stack = createNativeStackNavigator();
+
+const guardFromCrash = ({ children }: { children: ReactNode }) => (
+  <CrashBoundary header={<Header />}>{children}</CrashBoundary>
+);
 
 export function RootNavigator() {
   const t = useT();
@@ -43,6 +49,7 @@ export function RootNavigator() {
                   key={name}
                   name={name}
                   component={component}
+                  layout={guardFromCrash}
                   options={{
                     animation: reducedMotion ? 'fade' : enter ? 'slide_from_bottom' : 'default',
                   }}

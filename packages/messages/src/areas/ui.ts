@@ -3,6 +3,7 @@ import type { Area } from '../wording';
 export const ui = {
   appName: { en: 'Tonkla Invest', th: 'ต้นกล้า อินเวสต์' },
   back: { en: 'Back', th: 'ย้อนกลับ' },
+  goBack: { en: 'Go back', th: 'กลับไปหน้าก่อน' },
   close: { en: 'Close', th: 'ปิด' },
   cancel: { en: 'Cancel', th: 'ยกเลิก' },
   confirm: { en: 'Confirm', th: 'ยืนยัน' },

@@ -9,7 +9,7 @@ const sizes = {
 } as const;
 
 /** Some Thai vowels are written before their consonant, and are no initial. */
-const initialOf = (text: string) => /[A-Z0-9ก-ฮ]/.exec(text.toUpperCase())?.[0] ?? '';
+const initialOf = (text: string) => /[A-Z0-9ก-ฮ฿$]/.exec(text.toUpperCase())?.[0] ?? '';
 
 export function Avatar({ text, size = 'medium' }: { text: string; size?: keyof typeof sizes }) {
   const { circle, variant } = sizes[size];

@@ -1,9 +1,7 @@
 import { View } from 'react-native';
-import { useFailureText, useT } from '@/i18n';
 import { Button, type ButtonProps } from './Button';
 import { Drawing, type DrawingName } from './Drawing';
 import { Text } from './Text';
-import { useAnnouncement } from './use-announcement';
 
 interface EmptyStateProps {
   drawing: DrawingName;
@@ -33,22 +31,6 @@ export function EmptyState({ drawing, title, message, action, secondaryAction }:
           {secondaryAction && <Button size="small" variant="secondary" {...secondaryAction} />}
         </View>
       )}
-    </View>
-  );
-}
-
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
-  const t = useT();
-  const [title, message] = [t('ui.loadFailed'), useFailureText()(error)];
-  useAnnouncement(`${title}. ${message}`);
-  return (
-    <View aria-live="polite">
-      <EmptyState
-        drawing="problem"
-        title={title}
-        message={message}
-        action={{ label: t('ui.retry'), onPress: () => void onRetry() }}
-      />
     </View>
   );
 }

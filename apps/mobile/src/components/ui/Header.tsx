@@ -33,7 +33,12 @@ export function Header(props: HeaderProps) {
       {children}
       <View className="flex-1">
         {title ? (
-          <Text variant="section" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="section"
+            role="heading"
+            numberOfLines={subtitle ? 1 : 2}
+            maxFontSizeMultiplier={1.3}
+          >
             {title}
           </Text>
         ) : null}

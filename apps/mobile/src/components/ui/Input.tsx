@@ -1,5 +1,5 @@
 import { fontFamilies } from '@sft/tokens';
-import { StyleSheet, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, type TextInputProps } from 'react-native';
 import { usePalette, useScheme } from '@/theme';
 import { SheetAwareInput } from './SheetAwareInput';
 
@@ -10,8 +10,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     paddingVertical: 10,
     fontFamily: fontFamilies.body,
-    // Mobile browsers zoom the page on a smaller input.
-    fontSize: 16,
+    ...Platform.select({ native: { fontSize: 16 } }),
     // The frame around the input shows focus.
     outlineStyle: 'solid',
     outlineWidth: 0,
@@ -25,6 +24,8 @@ export function Input({ style, ...rest }: TextInputProps) {
       keyboardAppearance={useScheme()}
       placeholderTextColor={palette['ink-quiet']}
       selectionColor={palette.brand}
+      // In rem it follows a browser's text size. A mobile browser zooms in on anything smaller.
+      className={Platform.select({ web: 'text-[1rem]' })}
       maxFontSizeMultiplier={1.6}
       style={[styles.input, { color: palette.ink }, style]}
       {...rest}

@@ -13,16 +13,13 @@ interface ListRowProps extends Omit<PressableProps, 'children' | 'style'> {
   leading?: ReactNode;
   /** Takes the place of the chevron. */
   trailing?: ReactNode;
-  /** The current setting, shown before the chevron. */
-  value?: string;
   danger?: boolean;
   /** Cuts title and subtitle to a line each, for long lists. */
   clamp?: boolean;
 }
 
 export function ListRow(props: ListRowProps) {
-  const { title, subtitle, icon, leading, trailing, value, danger, clamp, className, ...rest } =
-    props;
+  const { title, subtitle, icon, leading, trailing, danger, clamp, className, ...rest } = props;
   const tone = danger ? 'loss' : 'ink';
   const numberOfLines = clamp ? 1 : undefined;
   const rowClass = clsx('flex-row items-center gap-item border-b border-rule py-3', className);
@@ -44,11 +41,6 @@ export function ListRow(props: ListRowProps) {
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text tone="ink-quiet" className="max-w-[50%] text-right">
-          {value}
-        </Text>
-      ) : null}
       {trailing ?? (rest.onPress && <Icon icon={CaretRightIcon} tone="ink-quiet" size={16} />)}
     </>
   );

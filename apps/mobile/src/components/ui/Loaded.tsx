@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ErrorState } from './EmptyState';
+import { ErrorState } from './ErrorState';
 import { useFailedRefresh } from './FailedRefresh';
 import { SkeletonRows } from './Skeleton';
 

@@ -8,6 +8,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { screenReader } from '@/device/screen-reader';
+import { useFailureText } from '@/i18n';
 import { ThemeScope } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -25,6 +26,12 @@ const useToast = create<{ toast?: { text: string; kind: keyof typeof kinds } }>(
 export function showToast(text: string, kind: keyof typeof kinds = 'info'): void {
   useToast.setState({ toast: { text, kind } });
   screenReader.announce(text);
+}
+
+/** For a mutation's `onError`. */
+export function useFailureToast(): (failure: unknown) => void {
+  const failureText = useFailureText();
+  return (failure) => showToast(failureText(failure), 'error');
 }
 
 const styles = StyleSheet.create({
