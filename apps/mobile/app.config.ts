@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 import english from './locales/en.json';
 import { version } from './package.json';
 
@@ -31,6 +32,8 @@ const config: ExpoConfig = {
     buildNumber,
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
+      // The root check looks for these jailbreak apps, and iOS hides any that is not named here.
+      LSApplicationQueriesSchemes: ['activator', 'cydia', 'filza', 'sileo', 'undecimus', 'zbra'],
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
         NSAllowsLocalNetworking: !isRelease,
@@ -43,9 +46,12 @@ const config: ExpoConfig = {
     // The saved portfolio stays on this phone.
     allowBackup: false,
     // Libraries ask for these, and the app needs none: photos come through the system's picker.
-    blockedPermissions: ['READ_MEDIA_IMAGES', 'SYSTEM_ALERT_WINDOW'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: [
+      'READ_MEDIA_IMAGES',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+    ].map((name) => `android.permission.${name}`),
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/mark.png',
@@ -90,4 +96,9 @@ const config: ExpoConfig = {
   extra: { apiUrl },
 };
 
-export default config;
+// expo-notifications asks for remote push, which the app does not use and a free Apple account
+// cannot sign for.
+export default withEntitlementsPlist(config, (project) => {
+  delete project.modResults['aps-environment'];
+  return project;
+});
