@@ -1,6 +1,7 @@
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
 import { ApiError } from './api-error';
+import { createTurnstile } from './turnstile';
 
 export interface RequestLimits {
   /** For each session, and for each address before sign-in. */
@@ -25,17 +26,21 @@ const NEVER_COUNTED = /\/(health|ready|stream|bank\/callbacks)$/;
 export async function applyLimits(app: FastifyInstance, limits: RequestLimits) {
   app.server.maxConnections = limits.connections;
 
+  const turnstile = createTurnstile(app.server);
+  const overloaded = new ApiError(503, 'overloaded');
   let inFlight = 0;
   const leave = () => void inFlight--;
   app.addHook('onRequest', (request, reply, done) => {
     // A socket upgrade never ends as a request does, and the stream has its own limit.
     if (request.ws) return done();
-    if (inFlight >= limits.requestsInFlight && !NEVER_SHED.test(request.routeOptions.url ?? '')) {
-      return done(new ApiError(503, 'overloaded'));
+    const isUrgent = NEVER_SHED.test(request.routeOptions.url ?? '');
+    if (inFlight >= limits.requestsInFlight && !isUrgent) {
+      return turnstile.refuse(() => done(overloaded));
     }
     inFlight++;
     reply.raw.once('close', leave);
-    done();
+    if (isUrgent) done();
+    else turnstile.admit(done);
   });
 
   await app.register(rateLimit, {
