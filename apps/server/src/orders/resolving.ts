@@ -54,7 +54,12 @@ export async function resolve(
     if (order.quantity && dec(order.filledQty).gt(order.quantity)) {
       throw new ApiError(422, 'fills_exceed_order');
     }
-    if (isLive(order.status)) order = changes.take(close(order, 'cancel', REASONS.operator, now));
+    if (isLive(order.status)) {
+      const step = close(order, 'cancel', REASONS.operator, now);
+      // Its hold is gone, so it must not go on trading if the venue has it after all.
+      step.commands.push({ type: 'cancel', orderId });
+      order = changes.take(step);
+    }
     await changes.save();
     await record(tx);
     return order;
