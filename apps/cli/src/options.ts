@@ -1,7 +1,8 @@
 import { InvalidArgumentError, Option } from 'commander';
 
 function parsePort(typed: string): number {
-  if (/^\d+$/.test(typed) && Number(typed) <= 65_535) return Number(typed);
+  const port = wholeNumber(typed);
+  if (port <= 65_535) return port;
   throw new InvalidArgumentError('Give a number from 0 to 65535.');
 }
 
