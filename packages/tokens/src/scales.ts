@@ -25,7 +25,6 @@ export const fontFamilies = {
 
 export const spacing = {
   gutter: 16,
-  'gutter-form': 24,
   item: 12,
   section: 32,
   tap: 44,

@@ -75,5 +75,6 @@ export interface Tray {
   show(notification: Notification): Promise<boolean>;
   /** Reports taps, beginning with the one that opened the app. Returns a function that stops it. */
   watchTaps(listener: (tap: Pick<Notification, 'id' | 'subject'>) => void): () => void;
+  /** Also forgets a tap that has not been reported. */
   clear(): Promise<void>;
 }

@@ -51,5 +51,8 @@ export const tray: Tray = {
     return () => subscription.remove();
   },
 
-  clear: () => Notifications.dismissAllNotificationsAsync(),
+  clear() {
+    Notifications.clearLastNotificationResponse();
+    return Notifications.dismissAllNotificationsAsync();
+  },
 };

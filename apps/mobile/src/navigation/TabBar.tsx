@@ -5,7 +5,6 @@ import { HouseIcon } from 'phosphor-react-native/src/icons/House';
 import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Tap, Text } from '@/components/ui';
-import { haptics } from '@/device/haptics';
 import { useT } from '@/i18n';
 
 const tabs = [
@@ -43,10 +42,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               role="tab"
               aria-selected={selected}
               className="flex-1 items-center pb-2 pt-2.5"
-              onPress={() => {
-                haptics.tap();
-                navigation.navigate(name);
-              }}
+              haptic
+              onPress={() => navigation.navigate(name)}
             >
               <Icon
                 icon={icon}

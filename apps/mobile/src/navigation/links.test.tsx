@@ -65,6 +65,14 @@ test('a notification that starts the app opens its order', async () => {
   expect(await screen.findByText('Order status')).toBeOnTheScreen();
 });
 
+test("a tap on one user's notification is not followed for the next user", async () => {
+  await launchAndFill();
+  await spendInBackground(20, () => tapNotification(phone.tray[0]));
+  await signIn(await standin.newInvestor({ password }));
+  expect(await total()).toBeOnTheScreen();
+  expect(screen.queryByText('Order status')).toBeNull();
+});
+
 test('a notification tapped after the session has ended opens its order after sign-in', async () => {
   const investor = await launchAndFill();
   await spendInBackground(20, () => tapNotification(phone.tray[0]));

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { Text } from './Text';
 
 const sizes = {
-  small: { circle: 'h-9 w-9', variant: 'label' },
   medium: { circle: 'h-11 w-11', variant: 'row' },
   large: { circle: 'h-24 w-24', variant: 'title' },
 } as const;

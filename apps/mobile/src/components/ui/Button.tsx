@@ -10,7 +10,6 @@ import { Text, type Tone } from './Text';
 const variants = {
   primary: { fill: 'bg-action', tone: 'on-action' },
   secondary: { fill: 'border border-rule bg-well', tone: 'ink' },
-  accent: { fill: 'bg-brand-ink', tone: 'on-action' },
   danger: { fill: 'bg-loss', tone: 'on-action' },
   gain: { fill: 'bg-gain', tone: 'on-action' },
   text: { fill: '', tone: 'link' },

@@ -1,7 +1,6 @@
 import { clsx } from 'clsx';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { View } from 'react-native';
-import { haptics } from '@/device/haptics';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -18,10 +17,8 @@ export function Checkbox({ label, checked, onChange }: CheckboxProps) {
       role="checkbox"
       aria-checked={checked}
       className="flex-row gap-item py-2.5"
-      onPress={() => {
-        haptics.tap();
-        onChange(!checked);
-      }}
+      haptic
+      onPress={() => onChange(!checked)}
     >
       <View
         className={clsx(

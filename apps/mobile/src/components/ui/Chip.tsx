@@ -1,6 +1,5 @@
 import { clsx } from 'clsx';
-import { ScrollView, View } from 'react-native';
-import { haptics } from '@/device/haptics';
+import { View } from 'react-native';
 import { Icon, type IconGlyph } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -21,7 +20,7 @@ export interface ChoiceProps<Value> {
   className?: string;
 }
 
-interface ChipProps extends Omit<Option<unknown>, 'value'> {
+export interface ChipProps extends Omit<Option<unknown>, 'value'> {
   onPress: () => void;
   /** Leave it out for a chip that acts and holds no state. */
   selected?: boolean;
@@ -46,10 +45,8 @@ export function Chip({
       aria-checked={role === 'radio' || role === 'checkbox' ? selected : undefined}
       disabled={disabled}
       className={clsx('min-w-tap justify-center', disabled && 'opacity-40', className)}
-      onPress={() => {
-        haptics.tap();
-        onPress();
-      }}
+      haptic
+      onPress={() => onPress()}
     >
       <View
         className={clsx(
@@ -63,65 +60,5 @@ export function Chip({
         </Text>
       </View>
     </Tap>
-  );
-}
-
-function UnderlinedTab({ label, selected, disabled, onPress }: ChipProps) {
-  return (
-    <Tap
-      role="tab"
-      aria-selected={selected}
-      disabled={disabled}
-      className={clsx(
-        'min-w-tap items-center justify-center border-b-2 px-1',
-        selected ? 'border-brand' : 'border-transparent',
-      )}
-      onPress={() => {
-        haptics.tap();
-        onPress();
-      }}
-    >
-      <Text variant="label" tone={selected ? 'ink' : 'ink-quiet'}>
-        {label}
-      </Text>
-    </Tap>
-  );
-}
-
-interface ChipRowProps<Value> extends ChoiceProps<Value> {
-  /** A quieter look, for a second row of tabs. */
-  underlined?: boolean;
-}
-
-/** Tabs as chips. They scroll sideways to the screen's edges, so give the row no side padding. */
-export function ChipRow<Value extends string | number>(props: ChipRowProps<Value>) {
-  const { label, options, value, onChange, underlined, className } = props;
-  const Tab = underlined ? UnderlinedTab : Chip;
-  return (
-    <View className={clsx(underlined && 'border-b border-rule', className)}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-      >
-        <View
-          role="tablist"
-          aria-label={label}
-          className={clsx('flex-row px-gutter', underlined ? 'gap-4' : 'gap-2')}
-        >
-          {options.map((option) => (
-            <Tab
-              key={option.value}
-              role="tab"
-              label={option.label}
-              icon={option.icon}
-              disabled={option.disabled}
-              selected={option.value === value}
-              onPress={() => onChange(option.value)}
-            />
-          ))}
-        </View>
-      </ScrollView>
-    </View>
   );
 }

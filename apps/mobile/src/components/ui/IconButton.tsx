@@ -1,7 +1,6 @@
 import type { ColorName } from '@sft/tokens';
 import { clsx } from 'clsx';
 import { View, type PressableProps } from 'react-native';
-import { haptics } from '@/device/haptics';
 import { Icon, type IconGlyph, type IconWeight } from './Icon';
 import { Tap } from './Tap';
 
@@ -39,10 +38,8 @@ export function IconButton({
         rest.disabled && 'opacity-30',
         className,
       )}
-      onPress={() => {
-        haptics.tap();
-        onPress();
-      }}
+      haptic
+      onPress={() => onPress()}
       {...rest}
     >
       <Icon icon={icon} tone={tone} size={22} weight={weight} />

@@ -1,12 +1,12 @@
 import { clsx } from 'clsx';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactNode } from 'react';
-import { View, type PressableProps } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type IconGlyph } from './Icon';
-import { Tap } from './Tap';
+import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
 
-interface ListRowProps extends Omit<PressableProps, 'children' | 'style'> {
+interface ListRowProps extends Omit<TapProps, 'children' | 'style'> {
   title: string;
   subtitle?: string;
   icon?: IconGlyph;

@@ -1,7 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { haptics } from '@/device/haptics';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
@@ -22,10 +21,8 @@ export function RadioCard({ title, hint, leading, selected, onPress }: RadioCard
         'flex-row items-center gap-item rounded-panel border-2 px-4 py-3.5',
         selected ? 'border-action bg-page' : 'border-well bg-well',
       )}
-      onPress={() => {
-        haptics.tap();
-        onPress();
-      }}
+      haptic
+      onPress={() => onPress()}
     >
       {leading}
       <View className="flex-1">

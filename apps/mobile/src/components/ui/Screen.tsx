@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { clsx } from 'clsx';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
@@ -16,7 +15,6 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Turn it off around a list, which scrolls and pads itself. */
   scroll?: boolean;
-  padded?: boolean;
   onRefresh?: () => unknown;
   /** Uses the dark palette in both themes. */
   dark?: boolean;
@@ -44,7 +42,7 @@ export function Screen({ dark, ...props }: ScreenProps) {
 }
 
 function Frame(props: ScreenProps) {
-  const { header, footer, scroll = true, padded = scroll, onRefresh, inTabs, children } = props;
+  const { header, footer, scroll = true, onRefresh, inTabs, children } = props;
   const insets = useSafeAreaInsets();
   const clearance = useBottomClearance(inTabs);
   const refreshControl = usePullToRefresh(onRefresh);
@@ -59,10 +57,10 @@ function Frame(props: ScreenProps) {
             refreshControl={refreshControl}
             contentContainerStyle={[styles.grow, { paddingBottom: footer ? 16 : clearance }]}
           >
-            <View className={clsx('grow gap-4 pt-2', padded && 'px-gutter')}>{children}</View>
+            <View className="grow gap-4 px-gutter pt-2">{children}</View>
           </PageScroll>
         ) : (
-          <View className={clsx('flex-1', padded && 'px-gutter')}>{children}</View>
+          <View className="flex-1">{children}</View>
         )}
       </FailedRefreshNotice>
       {footer ? (

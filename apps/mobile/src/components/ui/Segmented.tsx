@@ -1,6 +1,5 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { haptics } from '@/device/haptics';
 import type { ChoiceProps } from './Chip';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -22,10 +21,8 @@ export function Segmented<Value extends string | number>(props: ChoiceProps<Valu
             aria-checked={selected}
             disabled={option.disabled}
             className={clsx('flex-1 p-1', option.disabled && 'opacity-40')}
-            onPress={() => {
-              haptics.tap();
-              onChange(option.value);
-            }}
+            haptic
+            onPress={() => onChange(option.value)}
           >
             <View
               className={clsx(

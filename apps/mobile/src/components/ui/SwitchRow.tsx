@@ -1,6 +1,5 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { haptics } from '@/device/haptics';
 import type { IconGlyph } from './Icon';
 import { ListRow } from './ListRow';
 
@@ -25,10 +24,8 @@ export function SwitchRow({ title, hint, icon, value, onChange, disabled }: Swit
       title={title}
       subtitle={hint}
       icon={icon}
-      onPress={() => {
-        haptics.tap();
-        onChange(!value);
-      }}
+      haptic
+      onPress={() => onChange(!value)}
       trailing={
         <View
           className={clsx(

@@ -4,7 +4,7 @@ import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { screenReader } from '@/device/screen-reader';
@@ -51,7 +51,10 @@ export function ToastHost() {
   return (
     <View role="status" style={[styles.host, { top: top + 8 }]}>
       {toast && (
-        <Animated.View entering={FadeIn.duration(durationsMs.enter)}>
+        <Animated.View
+          entering={FadeIn.duration(durationsMs.enter)}
+          exiting={FadeOut.duration(durationsMs.exit)}
+        >
           <ThemeScope scheme="dark" className="max-w-full">
             <View className="flex-row items-center gap-2 rounded-sheet border border-rule bg-well px-4 py-3">
               <Icon {...kinds[toast.kind]} size={20} weight="fill" />
