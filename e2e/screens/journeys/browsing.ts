@@ -2,6 +2,7 @@ import { expect } from '../../harness';
 import { part } from '../../harness/trading';
 import type { Journey, Stage } from '../stage';
 import { buy } from './trades';
+import { loadingThenFailed } from './waiting';
 
 export const home: Journey = {
   async funded(s) {
@@ -97,6 +98,7 @@ export const empty: Journey = {
   statement: (s) => s.pressRow(s.t('cash.statementHint')),
   'held-cash': (s) => s.open('/holds/THB'),
   'unknown-order': (s) => s.open(`/orders/${crypto.randomUUID()}`),
+  'unknown-instrument': (s) => s.open(`/instruments/${crypto.randomUUID()}`),
   'unknown-article': (s) => s.open(`/insights/${crypto.randomUUID()}`),
 };
 
@@ -113,14 +115,43 @@ export const gated: Journey = {
   },
   ticket: (s) => s.openInstrument('PTT', '/buy'),
   cash: (s) => s.open('/cash'),
+  async suspended(s) {
+    const { userId } = await s.newInvestor();
+    const { options, backend } = s.standin;
+    await options.database.transaction((tx) => backend.auth.setSuspended(tx, userId, true));
+    await s.openInstrument('PTT', '/buy');
+    await s.see('gate.suspended');
+  },
+  async 'rooted-home'(s) {
+    await s.newInvestor();
+    await pretendRooted(s);
+    await s.open('/');
+    await s.see('gate.rooted');
+  },
+  async 'rooted-ticket'(s) {
+    await s.openInstrument('PTT', '/buy');
+    await s.see('gate.rooted');
+  },
 };
+
+/** A browser is never rooted, so its answer is changed in the bundle on the way to the page. */
+const pretendRooted = ({ page }: Stage) =>
+  page.route(/_expo\/.*\.js$/, async (route) => {
+    const bundle = await (await route.fetch()).text();
+    const body = bundle.replace('isRooted:()=>!1', 'isRooted:()=>!0');
+    await route.fulfill({ body, contentType: 'text/javascript' });
+  });
 
 export const offline: Journey = {
   async home(s) {
-    await s.newInvestor();
+    const { api } = await s.newInvestor();
+    await api.addToWatchlist({ params: { instrumentId: s.standin.idOf('PTT') } });
     await buy(s, 'PTT', '100', '20');
-    await s.open('/');
-    await s.page.waitForFunction(() => localStorage.getItem('saved-queries')?.includes('lotSize'));
+    await s.open('/explore');
+    await s.see('explore.watching', { count: 1 });
+    await s.press('navigation.home', 'tab');
+    await s.see('home.allocation');
+    await s.settle();
     await s.page.context().setOffline(true);
     await s.see('gate.offline_why');
   },
@@ -129,29 +160,28 @@ export const offline: Journey = {
     await s.press('ui.back');
     await s.press('navigation.orders', 'tab');
   },
+  async watchlist(s) {
+    await s.press('navigation.explore', 'tab');
+    await s.see('terms.delayed');
+  },
+  async ticket(s) {
+    await s.page.context().setOffline(false);
+    await s.openInstrument('PTT', '/buy');
+    await s.see('instrument.offers');
+    await s.page.context().setOffline(true);
+    await s.see('gate.offline_why');
+  },
 };
-
-/** A screen while its calls go unanswered, then after they are refused. */
-function loadingThenFailed(name: string, calls: RegExp, open: (s: Stage) => Promise<void>) {
-  let refuse: () => void;
-  return {
-    async [`${name}-loading`](s: Stage) {
-      await s.newInvestor();
-      refuse = await s.stall(calls);
-      await open(s);
-    },
-    async [`${name}-failed`](s: Stage) {
-      refuse();
-      await s.see('ui.retry');
-    },
-  };
-}
 
 export const slow: Journey = {
   ...loadingThenFailed('home', /api\/portfolio/, (s) => s.open('/')),
   ...loadingThenFailed('instrument', /api\/instruments/, (s) => s.openInstrument('PTT')),
   ...loadingThenFailed('ticket', /api\/instruments/, (s) => s.openInstrument('PTT', '/buy')),
   ...loadingThenFailed('orders', /api\/orders/, (s) => s.open('/orders')),
+  ...loadingThenFailed('order', /api\/orders/, (s) => s.open(`/orders/${crypto.randomUUID()}`)),
+  ...loadingThenFailed('chart', /candles|analysis/, (s) => s.openInstrument('PTT')),
+  ...loadingThenFailed('watchlist', /api\/watchlist/, (s) => s.open('/explore')),
+  ...loadingThenFailed('notifications', /api\/notifications/, (s) => s.open('/notifications')),
   ...loadingThenFailed('plans', /api\/(plan|model|theme)/, (s) => s.open('/plans')),
   ...loadingThenFailed('cash', /api\/(cash|portfolio|transfers)/, (s) => s.open('/cash')),
 };

@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test';
 import { enterPin, fillLatest, part } from '../../harness/trading';
 import type { Journey, Stage } from '../stage';
 import { buy } from './trades';
@@ -25,11 +26,16 @@ export const instrument: Journey = {
   bond: (s) => s.openInstrument('GOV316A'),
   crypto: (s) => s.openInstrument('BTC'),
   'us-stock': (s) => s.openInstrument('AAPL'),
-  async 'halted-and-stale'(s) {
+  async halted(s) {
     await s.standin.sandbox.setSigns({ body: { symbol: 'PTT', signs: ['H', 'XD'] } });
-    await s.standin.sandbox.moveClock({ body: { now: '2027-01-06T10:35:00+07:00' } });
     await s.openInstrument('PTT');
     await s.see('instrument.sign_H');
+  },
+  async stale(s) {
+    await s.standin.sandbox.setPlatformMode({ body: { mode: 'unreachable' } });
+    await s.standin.sandbox.moveClock({ body: { now: '2027-01-06T10:35:00+07:00' } });
+    await s.openInstrument('KBANK');
+    await s.see('instrument.delayedAsOf', { time: '10:30' });
   },
 };
 
@@ -44,8 +50,14 @@ export const ticket: Journey = {
     await s.keys('00');
     await s.see('ticket.deposit');
   },
-  async market(s) {
+  async 'far-limit'(s) {
     await s.press('ticket.most_buy');
+    await part(s.page, 'ticket-price').click();
+    await s.keys('22');
+  },
+  'above-ceiling': (s) => s.keys('0'),
+  async market(s) {
+    await s.pressRow(s.t('instrument.offers'));
     await s.press('orders.type_market', 'radio');
   },
   async review(s) {
@@ -95,6 +107,11 @@ export const otherTickets: Journey = {
   },
   'hk-stock-review': (s) => s.press('ticket.review_buy'),
   fund: (s) => s.openInstrument('PIN-SET50-A', '/buy'),
+  async 'below-minimum'(s) {
+    await s.keys('500');
+    await s.see('refusal.below_minimum', { minimum: '฿1,000.00' });
+  },
+  'fund-amount': (s) => s.keys('0'),
   bond: (s) => s.openInstrument('GOV316A', '/buy'),
   crypto: (s) => s.openInstrument('BTC', '/buy'),
   async sell(s) {
@@ -102,12 +119,70 @@ export const otherTickets: Journey = {
     await s.openInstrument('PTT', '/sell');
     await s.see('ticket.total_sell');
   },
+  async 'sell-too-many'(s) {
+    await s.keys('600');
+    await s.see('ticket.shortOfUnits');
+  },
   async unsuitable(s) {
     await s.newInvestor({ riskLevel: 2 });
     await s.openInstrument('BTC', '/buy');
     await s.see('refusal.crypto_not_suitable', { level: 2, required: 4 });
   },
+  async 'after-hours'(s) {
+    await s.standin.sandbox.moveClock({ body: { now: '2027-01-06T20:00:00+07:00' } });
+    await s.openInstrument('PTT', '/buy');
+    await s.press('orders.type_ato', 'radio');
+  },
+  'after-hours-review': (s) => s.press('ticket.review_buy'),
+  async 'risk-score-expired'(s) {
+    await s.standin.sandbox.moveClock({ body: { now: '2029-01-08T10:30:00+07:00' } });
+    await s.openInstrument('PTT', '/buy');
+    await s.see('ticket.retake');
+  },
 };
+
+const ORDERS = '**/api/orders';
+const SETTLE = '**/settle';
+
+async function sendOrder(s: Stage) {
+  await s.openInstrument('PTT', '/buy');
+  await s.press('ticket.review_buy');
+  await s.press('ticket.confirm_buy');
+  await enterPin(s.page);
+}
+
+export const lostAnswers: Journey = {
+  async 'no-answer'(s) {
+    await s.newInvestor();
+    await s.page.route(SETTLE, (route) => route.abort());
+    await s.page.route(ORDERS, (route) => route.abort(), { times: 1 });
+    await sendOrder(s);
+    await s.see('confirm.title_unknown');
+  },
+  async 'not-made'(s) {
+    await s.page.unroute(SETTLE);
+    await s.press('confirm.checkAgain');
+    await s.see('confirm.title_not_made');
+  },
+  async 'late-not-made'(s) {
+    await giveUpOn(s, (route) => route.abort());
+    await s.see('confirm.notMade_order');
+  },
+  async 'late-made'(s) {
+    await giveUpOn(s, (route) => route.fetch().then(() => route.abort()));
+    await s.see('confirm.made_order');
+  },
+};
+
+/** Closes the sheet while an order's outcome is unknown, which leaves the app to find out. */
+async function giveUpOn(s: Stage, loseOrder: (route: Route) => Promise<void>) {
+  await s.page.route(SETTLE, (route) => route.abort());
+  await s.page.route(ORDERS, loseOrder, { times: 1 });
+  await sendOrder(s);
+  await s.see('confirm.title_unknown');
+  await s.page.unroute(SETTLE);
+  await s.press('ui.close');
+}
 
 export const orders: Journey = {
   async open(s) {
@@ -136,6 +211,17 @@ export const orders: Journey = {
   async queued(s) {
     await s.open(`/orders/${(await buy(s, 'AAPL', '10', '100', '0')).id}`);
     await s.see('orders.state_queued');
+  },
+  async pending(s) {
+    await s.standin.sandbox.setPlatformMode({ body: { mode: 'slow' } });
+    await s.open(`/orders/${(await buy(s, 'AOT', '100', '40', '0')).id}`);
+    await s.see('orders.why_pending');
+  },
+  async cancelled(s) {
+    await s.standin.sandbox.setPlatformMode({ body: { mode: 'normal' } });
+    await s.press('orders.cancel');
+    await s.press('orders.cancelConfirm');
+    await s.see('refusal.cancelled_on_request');
   },
   async rejected(s) {
     await s.standin.sandbox.setPlatformMode({ body: { mode: 'refuse' } });

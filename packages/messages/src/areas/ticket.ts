@@ -42,6 +42,7 @@ export const ticket = {
     en: 'Not enough cash: this needs {{needed}}.',
     th: 'วงเงินซื้อไม่พอ ต้องใช้ {{needed}}',
   },
+  shortOfUnits: { en: 'That is more than you have free to sell.', th: 'เกินจำนวนที่ขายได้' },
   useLimit: { en: 'Use limit {{price}}', th: 'ใช้ราคา {{price}}' },
   convert: { en: 'Buy dollars', th: 'แลกดอลลาร์' },
   deposit: { en: 'Add cash', th: 'ฝากเงิน' },

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
-import { FieldError, Figure, Text } from '@/components/ui';
-import { useAnnouncement } from '@/components/ui/use-announcement';
+import { FieldError, Figure, Text, useAnnouncement } from '@/components/ui';
 import { groupTyped } from './typed-number';
 
 interface AmountDisplayProps {

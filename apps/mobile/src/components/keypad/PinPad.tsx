@@ -8,8 +8,7 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
-import { FieldError, Text } from '@/components/ui';
-import { useAnnouncement } from '@/components/ui/use-announcement';
+import { FieldError, Text, useAnnouncement } from '@/components/ui';
 import { useT } from '@/i18n';
 import { usePalette } from '@/theme';
 import { Keypad } from './Keypad';

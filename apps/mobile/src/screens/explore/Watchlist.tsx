@@ -6,8 +6,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useReorderWatchlist, useSetWatched, useWatchlist } from '@/api/hooks/watchlist';
 import { ConnectionBanner, instrumentName, InstrumentRow } from '@/components/finance';
-import { EmptyState, IconButton, List, ListRow, Loaded, showToast } from '@/components/ui';
-import { useFailureText, useLanguage, useT } from '@/i18n';
+import { EmptyState, IconButton, List, ListRow, Loaded, useFailureToast } from '@/components/ui';
+import { useLanguage, useT } from '@/i18n';
 import { ListCaption } from './ListCaption';
 
 interface EditableRowProps {
@@ -57,13 +57,12 @@ function EditableRow({ instrument, onMoveUp, onMoveDown, onRemove }: EditableRow
 
 export function Watchlist({ onBrowse }: { onBrowse: () => void }) {
   const t = useT();
-  const failureText = useFailureText();
+  const onError = useFailureToast();
   const query = useWatchlist();
   const reorder = useReorderWatchlist();
   const setWatched = useSetWatched();
   const [editing, setEditing] = useState(false);
   const list = query.data ?? [];
-  const reportFailure = { onError: (error: Error) => showToast(failureText(error), 'error') };
   if (editing && list.length === 0) setEditing(false);
 
   function mover(instrument: Instrument, step: -1 | 1) {
@@ -71,10 +70,7 @@ export function Watchlist({ onBrowse }: { onBrowse: () => void }) {
     if (place < 0 || place >= list.length) return undefined;
     const others = list.filter((other) => other !== instrument);
     return () =>
-      reorder.mutate(
-        [...others.slice(0, place), instrument, ...others.slice(place)],
-        reportFailure,
-      );
+      reorder.mutate([...others.slice(0, place), instrument, ...others.slice(place)], { onError });
   }
 
   return (
@@ -89,7 +85,7 @@ export function Watchlist({ onBrowse }: { onBrowse: () => void }) {
             instrument={instrument}
             onMoveUp={mover(instrument, -1)}
             onMoveDown={mover(instrument, 1)}
-            onRemove={() => setWatched.mutate({ instrument, watched: false }, reportFailure)}
+            onRemove={() => setWatched.mutate({ instrument, watched: false }, { onError })}
           />
         ) : (
           <InstrumentRow instrument={instrument} />

@@ -12,7 +12,16 @@ import { useAlerts, useCreateAlert, useRemoveAlert } from '@/api/hooks/alerts';
 import { useQuotePart } from '@/api/stream';
 import { alertText, formatUnitPrice } from '@/components/finance';
 import { AmountDisplay, Keypad, useTypedNumber } from '@/components/keypad';
-import { Button, IconButton, ListRow, Segmented, Sheet, showToast, Text } from '@/components/ui';
+import {
+  Button,
+  IconButton,
+  ListRow,
+  Segmented,
+  Sheet,
+  showToast,
+  Text,
+  useFailureToast,
+} from '@/components/ui';
 import { useFailureText, useT } from '@/i18n';
 
 const PRICE_DECIMALS = 4;
@@ -101,7 +110,7 @@ function NewAlert({ instrument, onSaved }: { instrument: Instrument; onSaved: ()
 
 function ActiveAlerts({ instrument }: { instrument: Instrument }) {
   const t = useT();
-  const failureText = useFailureText();
+  const onError = useFailureToast();
   const remove = useRemoveAlert();
   const pages = useAlerts(instrument.id).data?.pages ?? [];
   const alerts = pages.flatMap((page) => page.items).filter((alert) => alert.active);
@@ -123,7 +132,7 @@ function ActiveAlerts({ instrument }: { instrument: Instrument }) {
                 label={t('instrument.removeAlert', { alert: title })}
                 onPress={() =>
                   remove.mutate(alert.id, {
-                    onError: (error) => showToast(failureText(error), 'error'),
+                    onError,
                   })
                 }
               />

@@ -11,8 +11,16 @@ import { usePortfolio } from '@/api/hooks/portfolio';
 import { useIsWatched, useSetWatched } from '@/api/hooks/watchlist';
 import { useQuotePart } from '@/api/stream';
 import { ConnectionBanner, instrumentName } from '@/components/finance';
-import { Button, Header, IconButton, Loaded, Screen, showToast, Skeleton } from '@/components/ui';
-import { useFailureText, useLanguage, useT } from '@/i18n';
+import {
+  Button,
+  Header,
+  IconButton,
+  Loaded,
+  Screen,
+  Skeleton,
+  useFailureToast,
+} from '@/components/ui';
+import { useLanguage, useT } from '@/i18n';
 import { useAppNavigation, useParams } from '@/navigation/hooks';
 import { useIsOnline } from '@/stores/connection';
 import { AlertSheet } from './AlertSheet';
@@ -97,7 +105,7 @@ function OfflineNotice({ instrument }: { instrument: Instrument }) {
 
 function WatchButton({ instrument }: { instrument: Instrument }) {
   const t = useT();
-  const failureText = useFailureText();
+  const onError = useFailureToast();
   const watched = useIsWatched(instrument.id);
   const { mutate } = useSetWatched();
   return (
@@ -106,12 +114,7 @@ function WatchButton({ instrument }: { instrument: Instrument }) {
       label={t(watched ? 'instrument.unwatch' : 'instrument.watch')}
       tone={watched ? 'brand' : 'ink'}
       weight={watched ? 'fill' : 'regular'}
-      onPress={() =>
-        mutate(
-          { instrument, watched: !watched },
-          { onError: (failure) => showToast(failureText(failure), 'error') },
-        )
-      }
+      onPress={() => mutate({ instrument, watched: !watched }, { onError })}
     />
   );
 }

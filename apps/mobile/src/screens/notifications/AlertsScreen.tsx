@@ -12,11 +12,11 @@ import {
   IconButton,
   PagedList,
   Screen,
-  showToast,
   Tap,
   Text,
+  useFailureToast,
 } from '@/components/ui';
-import { useFailureText, useLanguage, useT } from '@/i18n';
+import { useLanguage, useT } from '@/i18n';
 import { useAppNavigation, useOpenTab } from '@/navigation/hooks';
 
 function AlertRow({ alert, onRemove }: { alert: Alert; onRemove: () => void }) {
@@ -67,11 +67,10 @@ function AlertRow({ alert, onRemove }: { alert: Alert; onRemove: () => void }) {
 
 export function AlertsScreen() {
   const t = useT();
-  const failureText = useFailureText();
+  const onError = useFailureToast();
   const openTab = useOpenTab();
   const removal = useRemoveAlert();
-  const remove = ({ id }: Alert) =>
-    removal.mutate(id, { onError: (error) => showToast(failureText(error), 'error') });
+  const remove = ({ id }: Alert) => removal.mutate(id, { onError });
   return (
     <Screen scroll={false} header={<Header title={t('notifications.alerts')} />}>
       <PagedList

@@ -13,11 +13,11 @@ import {
   IconButton,
   PagedList,
   Screen,
-  showToast,
   Tap,
   Text,
+  useFailureToast,
 } from '@/components/ui';
-import { useFailureText, useLanguage, useT } from '@/i18n';
+import { useLanguage, useT } from '@/i18n';
 import { useAppNavigation, useOpenTab } from '@/navigation/hooks';
 import { typeIcons } from './type-icons';
 import { useOpenNotification } from './use-open-notification';
@@ -70,7 +70,7 @@ function NotificationRow({
 
 function UnreadBar({ count }: { count: number }) {
   const t = useT();
-  const failureText = useFailureText();
+  const onError = useFailureToast();
   const markRead = useMarkRead();
   return (
     <View className="flex-row items-center gap-item">
@@ -83,9 +83,7 @@ function UnreadBar({ count }: { count: number }) {
         className="-mr-4"
         label={t('notifications.markAllRead')}
         busy={markRead.isPending}
-        onPress={() =>
-          markRead.mutate('all', { onError: (error) => showToast(failureText(error), 'error') })
-        }
+        onPress={() => markRead.mutate('all', { onError })}
       />
     </View>
   );

@@ -1,13 +1,21 @@
 import { NOTIFICATION_TYPES, type NotificationType } from '@sft/contract';
 import { View } from 'react-native';
 import { useChangeNotificationSettings, useNotificationSettings } from '@/api/hooks/notifications';
-import { Header, Loaded, Screen, showToast, SkeletonRows, SwitchRow, Text } from '@/components/ui';
-import { useFailureText, useT } from '@/i18n';
+import {
+  Header,
+  Loaded,
+  Screen,
+  SkeletonRows,
+  SwitchRow,
+  Text,
+  useFailureToast,
+} from '@/components/ui';
+import { useT } from '@/i18n';
 import { typeIcons } from './type-icons';
 
 function TypeSwitch({ type, saved }: { type: NotificationType; saved: boolean }) {
   const t = useT();
-  const failureText = useFailureText();
+  const onError = useFailureToast();
   const change = useChangeNotificationSettings();
   return (
     <SwitchRow
@@ -15,12 +23,7 @@ function TypeSwitch({ type, saved }: { type: NotificationType; saved: boolean })
       title={t(`notifications.type_${type}`)}
       hint={t(`notifications.type_${type}_hint`)}
       value={(change.isPending ? change.variables[type] : undefined) ?? saved}
-      onChange={(enabled) =>
-        change.mutate(
-          { [type]: enabled },
-          { onError: (error) => showToast(failureText(error), 'error') },
-        )
-      }
+      onChange={(enabled) => change.mutate({ [type]: enabled }, { onError })}
     />
   );
 }

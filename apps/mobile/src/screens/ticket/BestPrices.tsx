@@ -2,8 +2,8 @@ import type { Instrument } from '@sft/contract';
 import { formatPrice } from '@sft/domain';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
-import { useBookPart } from '@/api/stream';
-import { Figure, Tap, Text } from '@/components/ui';
+import { useBookPart, useQuotePart } from '@/api/stream';
+import { Figure, statusTones, Tap, Text } from '@/components/ui';
 import { useT } from '@/i18n';
 
 interface BestPricesProps {
@@ -18,11 +18,13 @@ export function BestPrices({ instrument, onPick }: BestPricesProps) {
     bids: bids[0]?.price,
     offers: offers[0]?.price,
   }));
+  const stale = useQuotePart(instrument, (quote) => quote.stale);
   if (!best?.bids && !best?.offers) return null;
   return (
     <View className="flex-row gap-2">
       {(['bids', 'offers'] as const).map((side) => {
         const price = best[side];
+        const { fill, ink } = statusTones[stale ? 'neutral' : side === 'bids' ? 'gain' : 'loss'];
         return (
           <Tap
             key={side}
@@ -34,13 +36,13 @@ export function BestPrices({ instrument, onPick }: BestPricesProps) {
             <View
               className={clsx(
                 'min-h-9 flex-row flex-wrap content-center items-center justify-center gap-x-1.5 rounded-pill px-1',
-                side === 'bids' ? 'bg-gain-wash' : 'bg-loss-wash',
+                fill,
               )}
             >
               <Text variant="fine" tone="ink-soft">
                 {t(`instrument.${side}`)}
               </Text>
-              <Figure size="note" tone={side === 'bids' ? 'gain' : 'loss'}>
+              <Figure size="note" tone={ink}>
                 {price ? formatPrice(price) : '–'}
               </Figure>
             </View>

@@ -3,8 +3,7 @@ import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { View } from 'react-native';
 import { groupTyped } from '@/components/keypad';
-import { Figure, IconButton, Tap, Text } from '@/components/ui';
-import { useAnnouncement } from '@/components/ui/use-announcement';
+import { Figure, IconButton, Tap, Text, useAnnouncement } from '@/components/ui';
 import type { Direction } from './entry';
 
 interface EntryFieldProps {

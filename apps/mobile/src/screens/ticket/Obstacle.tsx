@@ -69,9 +69,13 @@ export function FieldObstacle({ form }: { form: TicketForm }) {
         };
   }
 
-  // The row beneath says what is available, so the refusal's own wording would repeat it.
+  // The row beneath says what is free, in its unit, so a shortage's own wording would repeat it.
   const isShort = obstacle.code === 'insufficient_cash';
-  const message = isShort ? t('ticket.shortOfCash', obstacle.params) : failureText(obstacle);
+  const message = isShort
+    ? t('ticket.shortOfCash', obstacle.params)
+    : obstacle.code === 'insufficient_units'
+      ? t('ticket.shortOfUnits')
+      : failureText(obstacle);
   return (
     <View className="min-h-tap flex-row items-center gap-2">
       <View className="flex-1">

@@ -1,4 +1,5 @@
 import type { Instrument } from '@sft/contract';
+import { ZERO } from '@sft/domain';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -36,8 +37,10 @@ function HeaderPrice({ instrument }: { instrument: Instrument }) {
   if (!quote) return null;
   const price = formatUnitPrice(quote.price, instrument.currency, instrument.assetClass);
   if (!quote.stale) {
+    // Grey is kept for a delayed price.
+    const tone = ZERO.eq(quote.change) ? 'ink' : toneOfChange(quote.change);
     return (
-      <Figure fit size="note" tone={toneOfChange(quote.change)}>
+      <Figure fit size="note" tone={tone}>
         {`${price} ${formatChangePercent(quote.change, quote.previousClose) ?? ''}`}
       </Figure>
     );
