@@ -62,7 +62,7 @@ export const staff: Journey = {
     await s.see('console.fixFields');
   },
   async 'editor-offline'(s) {
-    await s.fill('console.title_en', 'PTT');
+    await s.fill('console.title_th', 'PTT 2');
     await s.page.context().setOffline(true);
     await s.press('console.saveDraft');
     await s.see('refusal.offline');

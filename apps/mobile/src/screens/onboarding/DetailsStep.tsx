@@ -7,7 +7,7 @@ import {
 } from '@sft/contract';
 import { bangkokDay } from '@sft/domain';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useAckDisclosures, useDisclosures } from '@/api/hooks/disclosures';
 import { serverNow } from '@/api/server-clock';
 import { PageTitle, useFormCheck } from '@/components/identity';
@@ -22,7 +22,11 @@ import type { StepProps } from './wizard';
 const NUMBER_MAX_LENGTH = 32;
 
 const styles = StyleSheet.create({
-  address: { minHeight: 96, lineHeight: 24, textAlignVertical: 'top' },
+  address: {
+    minHeight: 104,
+    textAlignVertical: 'top',
+    ...Platform.select({ native: { lineHeight: 24 } }),
+  },
 });
 
 export function DetailsStep({ wizard }: StepProps) {
