@@ -5,6 +5,7 @@ import { accepted, type Parsed, refused } from './parsed';
 
 /** Commas count only between groups of three, so that "20,50" is never read as 2050. */
 const NUMBER = /^[+-]?(?:(?:[1-9]\d{0,2}(?:,\d{3})+|\d+)(?:\.\d*)?|\.\d+)$/;
+const CURRENCY_MARKS = /^[฿$]\s*|(?<=\d)(?:\.-)?(?: ?(?:บาท|baht))?$/gi;
 const MAX_TYPED_LENGTH = 40;
 const LARGEST = dec('999999999999');
 
@@ -26,9 +27,9 @@ export function checkNumber(
     : { code: 'too_many_decimals', params: { max: maxDecimals } };
 }
 
-/** Reads a positive number as people type it: "1,000", "๑๐๐", " 20.50 ", "฿500". */
+/** Reads a positive number as people type it: "1,000", "๑๐๐", " 20.50 ", "฿500", "500 บาท", "500.-". */
 export function parseNumber(typed: string, rules: NumberRules = {}): Parsed<Decimal> {
-  const text = plainText(typed).replace(/^[฿$]\s*/, '');
+  const text = plainText(typed).replace(CURRENCY_MARKS, '');
   if (text === '') return refused('required');
   if (text.length > MAX_TYPED_LENGTH) return refused('invalid_number');
   if (!NUMBER.test(text)) {
