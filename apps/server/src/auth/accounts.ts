@@ -108,6 +108,7 @@ export function createAccounts({ database, clock, events }: Foundation) {
         pinLocked: row.pinMisses >= PIN_TRIES,
         biometric: keyCount > 0,
         suspended: row.suspended,
+        deletionRequestedAt: row.deletionRequestedAt?.toISOString() ?? null,
         createdAt: row.createdAt.toISOString(),
       };
     },

@@ -46,6 +46,7 @@ export const userSchema = z.object({
   /** Some phone of this user holds a device key. */
   biometric: z.boolean(),
   suspended: z.boolean(),
+  deletionRequestedAt: instantSchema.nullable(),
   createdAt: instantSchema,
 });
 
