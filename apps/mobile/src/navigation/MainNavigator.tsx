@@ -1,8 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { createDrawerNavigator } from '@react-navigation/drawer';
+import { createDrawerNavigator, useDrawerStatus } from '@react-navigation/drawer';
 import { Fragment, useEffect } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { connectStream } from '@/api/stream';
+import { Coverable } from '@/components/ui';
 import { useT } from '@/i18n';
 import { ExploreScreen } from '@/screens/explore/ExploreScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
@@ -23,17 +24,19 @@ const Tabs = createBottomTabNavigator<TabParams>();
 
 function TabNavigator() {
   return (
-    <Tabs.Navigator
-      // On the web this is what hides the tabs behind the current one from the keyboard.
-      detachInactiveScreens
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
-    >
-      <Tabs.Screen name="Home" component={HomeScreen} />
-      <Tabs.Screen name="Explore" component={ExploreScreen} />
-      <Tabs.Screen name="Plans" component={plansTab} />
-      <Tabs.Screen name="Orders" component={ordersTab} />
-    </Tabs.Navigator>
+    <Coverable covered={useDrawerStatus() === 'open'} className="flex-1">
+      <Tabs.Navigator
+        // On the web this is what hides the tabs behind the current one from the keyboard.
+        detachInactiveScreens
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        <Tabs.Screen name="Home" component={HomeScreen} />
+        <Tabs.Screen name="Explore" component={ExploreScreen} />
+        <Tabs.Screen name="Plans" component={plansTab} />
+        <Tabs.Screen name="Orders" component={ordersTab} />
+      </Tabs.Navigator>
+    </Coverable>
   );
 }
 

@@ -6,6 +6,7 @@ export { Checkbox } from './Checkbox';
 export { Chip, type Option } from './Chip';
 export { ChipRow } from './ChipRow';
 export { ConfirmSheet } from './ConfirmSheet';
+export { Coverable } from './Coverable';
 export { DetailRow } from './DetailRow';
 export { EmptyState } from './EmptyState';
 export { FailureBanner } from './FailureBanner';

@@ -1,9 +1,9 @@
 // The sheet library only draws over the app. A screen reader or a keyboard could still reach
 // what lies beneath, so that is shut off here.
-import { useEffect, useId } from 'react';
-import { Platform, View, type ViewProps } from 'react-native';
+import { useEffect, useId, type ReactNode } from 'react';
 import { create } from 'zustand';
 import { screenReader } from '@/device/screen-reader';
+import { Coverable } from './Coverable';
 
 /** The lowest comes first. */
 const useOpenSheets = create<{ ids: string[] }>(() => ({ ids: [] }));
@@ -25,13 +25,7 @@ export function useTopSheet(open: boolean): boolean {
   return useOpenSheets(({ ids }) => ids.at(-1) === id);
 }
 
-export function Coverable({ covered, ...rest }: ViewProps & { covered: boolean }) {
-  const forBrowser = Platform.OS === 'web' && { inert: covered };
-  // Without `collapsable`, a phone would move every child to a new parent when this is covered.
-  return <View collapsable={false} aria-hidden={covered} {...forBrowser} {...rest} />;
-}
-
-export function BeneathSheets({ children }: Pick<ViewProps, 'children'>) {
+export function BeneathSheets({ children }: { children: ReactNode }) {
   return (
     <Coverable covered={useOpenSheets(({ ids }) => ids.length > 0)} className="flex-1">
       {children}
