@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { queryClient } from '@/api/cache';
 import { launchAs, press, standin, typeInto } from '../../../testing/app';
 import { enterPin, expectText } from '../../../testing/trading';
 
@@ -13,6 +14,8 @@ test('a new investor starts the plan for their level, typing in Thai digits, and
   await press('Stay here');
   await typeInto('Initial amount', '๔,๐๐๐');
   await typeInto('Monthly amount (optional)', ' ฿500 ');
+  // Until it knows which disclosures were accepted, the form would show them again.
+  await waitFor(() => expect(queryClient.getQueryData(['disclosures'])).toBeDefined());
   await press('Start plan');
   await enterPin(investor.confirmation.pin);
 
