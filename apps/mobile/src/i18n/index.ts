@@ -5,13 +5,12 @@ import {
   refusalText,
   translate,
   type Language,
-  type MessageKey,
-  type MessageParams,
+  type Translate,
 } from '@sft/messages';
 import { useCallback } from 'react';
 import { usePreferences } from '@/stores/preferences';
 
-export type Translate = (key: MessageKey, params?: MessageParams) => string;
+export type { Translate };
 
 export const useLanguage = (): Language => usePreferences((state) => state.language);
 

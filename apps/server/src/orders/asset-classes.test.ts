@@ -91,6 +91,9 @@ test('a bond is bought by face value, with its accrued interest on top', async (
     spent: order.held,
   });
   expect(await trader.holding('GOV316A')).toMatchObject({ cost: '100000.00' });
+  expect((await trader.api.listNotifications({ query: {} })).items).toMatchObject([
+    { body: '฿100,000 face value filled at an average of ฿1,000.00' },
+  ]);
 });
 
 test('a crypto market buy of a fraction is sent with a worst price 3% away', async () => {

@@ -1,6 +1,5 @@
 import type { Language } from '@sft/contract';
-import { formatPrice, formatQuantity } from '@sft/domain';
-import { inBothLanguages, refusalText, translate } from '@sft/messages';
+import { inBothLanguages, refusalText, tradedText, translate, type Translate } from '@sft/messages';
 import type { NewNotification } from '../notifications';
 import { averagePriceOf } from './present';
 import type { OrderRow } from './schema';
@@ -10,16 +9,13 @@ function outcomeOf({ status }: OrderRow, hasJustEnded: boolean) {
   return hasJustEnded ? status : 'late';
 }
 
-function bodyOf(order: OrderRow, language: Language, hasJustEnded: boolean): string {
+function bodyOf(order: OrderRow, symbol: string, language: Language, hasJustEnded: boolean) {
+  const t: Translate = (key, params) => translate(language, key, params);
   const traded =
     order.filledQty !== '0' &&
-    translate(language, 'orderNotices.traded', {
-      quantity: formatQuantity(order.filledQty),
-      price: formatPrice(averagePriceOf(order)),
-      currency: order.currency,
-    });
+    tradedText(t, { ...order, symbol }, order.filledQty, averagePriceOf(order));
   const why = hasJustEnded && order.reason && refusalText(language, order.reason);
-  return [traded, why].filter(Boolean).join(' ');
+  return [traded, why].filter(Boolean).join('\n');
 }
 
 /** For an order that has traded or ended. */
@@ -33,6 +29,6 @@ export function noticeOf(order: OrderRow, symbol: string, hasJustEnded: boolean)
         order: translate(language, `orderNotices.${order.side}`, { symbol }),
       }),
     ),
-    body: inBothLanguages((language) => bodyOf(order, language, hasJustEnded)),
+    body: inBothLanguages((language) => bodyOf(order, symbol, language, hasJustEnded)),
   };
 }

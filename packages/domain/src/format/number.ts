@@ -1,4 +1,4 @@
-import type { Currency } from '../asset-class';
+import { type AssetClass, type Currency, isFundClass } from '../asset-class';
 import { dec, decimalPlaces, type Numeric, roundHalfUp } from '../decimal';
 
 // Thai and English write numbers alike, so nothing here takes a language.
@@ -67,3 +67,15 @@ export function formatCompact(value: Numeric): string {
   const [suffix, size] = MAGNITUDES.find(([, from]) => rounded.abs().gte(from)) ?? ['', '1'];
   return `${formatQuantity(rounded.div(size))}${suffix}`;
 }
+
+const NAV_DECIMALS = 4;
+
+/** "20.50". Given a fund's class it writes a NAV, which always has four places: "24.3170". */
+export function formatQuotedPrice(price: Numeric, assetClass?: AssetClass): string {
+  const isNav = assetClass !== undefined && isFundClass(assetClass);
+  return isNav ? formatNumber(price, NAV_DECIMALS) : formatPrice(price);
+}
+
+/** "฿20.50" */
+export const formatUnitPrice = (price: Numeric, currency: Currency, assetClass?: AssetClass) =>
+  CURRENCY_SIGNS[currency] + formatQuotedPrice(price, assetClass);

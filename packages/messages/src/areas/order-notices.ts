@@ -9,8 +9,4 @@ export const orderNotices = {
   cancelled: { en: '{{order}}: cancelled', th: '{{order}}: ยกเลิกแล้ว' },
   rejected: { en: '{{order}}: rejected', th: '{{order}}: ถูกปฏิเสธ' },
   late: { en: '{{order}}: a late fill was booked', th: '{{order}}: มีการจับคู่ที่แจ้งภายหลัง' },
-  traded: {
-    en: '{{quantity}} filled at an average of {{price}} {{currency}}.',
-    th: 'จำนวน {{quantity}} ราคาเฉลี่ย {{price}} {{currency}}',
-  },
 } satisfies Area;

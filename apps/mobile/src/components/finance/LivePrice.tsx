@@ -1,10 +1,10 @@
 import type { Instrument } from '@sft/contract';
+import { formatUnitPrice } from '@sft/domain';
 import { View } from 'react-native';
 import { usePrice } from '@/api/stream';
 import { Figure, Text } from '@/components/ui';
 import { useT } from '@/i18n';
 import { Change } from './Change';
-import { formatUnitPrice } from './instrument-text';
 
 type Priced = Pick<Instrument, 'id' | 'assetClass' | 'currency'>;
 

@@ -1,6 +1,6 @@
 import type { Alert } from '@sft/contract';
+import { formatUnitPrice } from '@sft/domain';
 import type { Translate } from '@/i18n';
-import { formatUnitPrice } from './instrument-text';
 
 /** "At or above ฿30.00" */
 export function alertText(t: Translate, { condition, price, instrument }: Alert): string {

@@ -3,7 +3,7 @@ export { alertText } from './alert-text';
 export { Change, formatChangePercent, toneOfChange } from './Change';
 export { ConnectionBanner } from './ConnectionBanner';
 export { GateBanner } from './GateBanner';
-export { formatQuotedPrice, formatUnitPrice, instrumentName } from './instrument-text';
+export { instrumentName } from './instrument-text';
 export { InstrumentRow } from './InstrumentRow';
 export { LivePrice } from './LivePrice';
 export { RiskBadge } from './RiskBadge';

@@ -1,8 +1,8 @@
 import type { StatementLine } from '@sft/contract';
 import { formatDate, formatQuantity, ZERO } from '@sft/domain';
+import { termsText } from '@sft/messages';
 import { View } from 'react-native';
 import { toneOfChange, useMoneyText } from '@/components/finance';
-import { termsText } from '@/components/trading';
 import { Figure, Tap, Text, type Tone } from '@/components/ui';
 import { useLanguage, useT } from '@/i18n';
 import { useAppNavigation } from '@/navigation/hooks';

@@ -1,9 +1,9 @@
 import type { CashAccount, Holding } from '@sft/contract';
 import { CURRENCY_SIGNS, sumOf } from '@sft/domain';
+import { quantityText } from '@sft/messages';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Change, useMoneyText } from '@/components/finance';
-import { quantityText } from '@/components/trading';
 import { Avatar, Figure, ListRow, Text } from '@/components/ui';
 import { useT } from '@/i18n';
 import { usePreferences } from '@/stores/preferences';

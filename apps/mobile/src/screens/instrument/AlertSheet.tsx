@@ -4,13 +4,13 @@ import {
   type AlertCondition,
   type Instrument,
 } from '@sft/contract';
-import { CURRENCY_SIGNS, dec } from '@sft/domain';
+import { CURRENCY_SIGNS, dec, formatUnitPrice } from '@sft/domain';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useAlerts, useCreateAlert, useRemoveAlert } from '@/api/hooks/alerts';
 import { useQuotePart } from '@/api/stream';
-import { alertText, formatUnitPrice } from '@/components/finance';
+import { alertText } from '@/components/finance';
 import { AmountDisplay, Keypad, useTypedNumber } from '@/components/keypad';
 import {
   Button,

@@ -1,5 +1,5 @@
 import { CHART_RANGES, type Candle, type ChartRange, type Instrument } from '@sft/contract';
-import { dec, isFundClass } from '@sft/domain';
+import { dec, formatQuotedPrice, isFundClass } from '@sft/domain';
 import { clsx } from 'clsx';
 import { ChartLineIcon } from 'phosphor-react-native/src/icons/ChartLine';
 import { useMemo, useState } from 'react';
@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useCandles, useHolding } from '@/api/hooks/instrument-detail';
 import { usePrice } from '@/api/stream';
 import { PRICE_CHART_HEIGHT, PriceChart, type ChartView } from '@/components/charts';
-import { formatQuotedPrice, toneOfChange } from '@/components/finance';
+import { toneOfChange } from '@/components/finance';
 import { Button, IconButton, Skeleton, Tap, Text } from '@/components/ui';
 import { useT } from '@/i18n';
 import { CandlesIcon } from './CandlesIcon';

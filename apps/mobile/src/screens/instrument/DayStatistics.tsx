@@ -1,10 +1,9 @@
 import type { Instrument } from '@sft/contract';
 import { CLASS_RULES, formatPrice, formatQuantity } from '@sft/domain';
-import type { MessageKey } from '@sft/messages';
+import { countOf, type MessageKey } from '@sft/messages';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useBookPart, useQuotePart } from '@/api/stream';
-import { countOf } from '@/components/trading';
 import { Figure, Panel, Section, Text } from '@/components/ui';
 import { useT } from '@/i18n';
 

@@ -10,9 +10,8 @@ import {
   payCurrencyOf,
   ZERO,
 } from '@sft/domain';
-import type { Language, MessageKey } from '@sft/messages';
+import { quantityText, type Language, type MessageKey } from '@sft/messages';
 import { instrumentName } from '@/components/finance';
-import { quantityText } from '@/components/trading';
 import { DetailRow, Section, Text } from '@/components/ui';
 import { useLanguage, useT, type Translate } from '@/i18n';
 

@@ -1,11 +1,11 @@
 import type { DepthLevel, Instrument } from '@sft/contract';
 import { formatPrice, formatQuantity, isStockClass, ZERO, type Side } from '@sft/domain';
+import { countOf, quantityText } from '@sft/messages';
 import { clsx } from 'clsx';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { useHolding } from '@/api/hooks/instrument-detail';
 import { useBookPart, useQuotePart } from '@/api/stream';
-import { countOf, quantityText } from '@/components/trading';
 import { Figure, Section, Tap, Text } from '@/components/ui';
 import { useT } from '@/i18n';
 import { useAppNavigation } from '@/navigation/hooks';

@@ -1,9 +1,9 @@
 import type { Holding, Instrument } from '@sft/contract';
-import { dec, formatMoney, valueHolding, ZERO } from '@sft/domain';
+import { dec, formatMoney, formatUnitPrice, valueHolding, ZERO } from '@sft/domain';
+import { quantityText } from '@sft/messages';
 import { useHolding } from '@/api/hooks/instrument-detail';
 import { usePrice } from '@/api/stream';
-import { Change, formatUnitPrice } from '@/components/finance';
-import { quantityText } from '@/components/trading';
+import { Change } from '@/components/finance';
 import { DetailRow, Panel } from '@/components/ui';
 import { useT } from '@/i18n';
 

@@ -5,6 +5,7 @@ import {
   formatDate,
   formatPrice,
   formatTime,
+  formatUnitPrice,
   formatWeekdayTime,
   isFundClass,
 } from '@sft/domain';
@@ -13,7 +14,7 @@ import { View } from 'react-native';
 import { useHolding } from '@/api/hooks/instrument-detail';
 import { serverNow } from '@/api/server-clock';
 import { useMarketState, usePrice, useQuotePart } from '@/api/stream';
-import { Change, formatUnitPrice, RiskBadge } from '@/components/finance';
+import { Change, RiskBadge } from '@/components/finance';
 import { TradingSigns } from '@/components/trading';
 import { Badge, Figure, Text } from '@/components/ui';
 import { useLanguage, useT } from '@/i18n';

@@ -1,9 +1,9 @@
 import type { Instrument, Trade } from '@sft/contract';
 import { formatPrice, formatQuantity, formatTime } from '@sft/domain';
+import { countOf } from '@sft/messages';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useBookPart } from '@/api/stream';
-import { countOf } from '@/components/trading';
 import { Figure, Section, Text } from '@/components/ui';
 import { useT } from '@/i18n';
 

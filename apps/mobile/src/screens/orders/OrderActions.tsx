@@ -1,8 +1,8 @@
 import type { Order } from '@sft/contract';
+import { orderText } from '@sft/messages';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useCancelOrder } from '@/api/hooks/orders';
-import { orderText } from '@/components/trading';
 import { Button, ConfirmSheet, FailureBanner } from '@/components/ui';
 import { useT } from '@/i18n';
 import { useAppNavigation, useGoBack } from '@/navigation/hooks';

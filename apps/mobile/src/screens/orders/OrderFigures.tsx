@@ -1,7 +1,14 @@
 import type { Order } from '@sft/contract';
-import { formatDate, formatDateTime, formatMoney, isLive, ZERO } from '@sft/domain';
-import { formatUnitPrice, instrumentName, referenceOf } from '@/components/finance';
-import { quantityText, rateText } from '@/components/trading';
+import {
+  formatDate,
+  formatDateTime,
+  formatMoney,
+  formatUnitPrice,
+  isLive,
+  ZERO,
+} from '@sft/domain';
+import { quantityText, rateText } from '@sft/messages';
+import { instrumentName, referenceOf } from '@/components/finance';
 import { DetailRow, Panel, Section } from '@/components/ui';
 import { useLanguage, useT } from '@/i18n';
 import { useAppNavigation } from '@/navigation/hooks';

@@ -1,9 +1,10 @@
 import type { Order } from '@sft/contract';
 import { bangkokDay, formatDate, formatMoney, formatTime, formatWeekdayTime } from '@sft/domain';
+import { fillText, termsText } from '@sft/messages';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { storeOrder } from '@/api/order-cache';
-import { fillText, SIDE_LOOKS, termsText } from '@/components/trading';
+import { SIDE_LOOKS } from '@/components/trading';
 import { Badge, Figure, Tap, Text } from '@/components/ui';
 import { useLanguage, useT } from '@/i18n';
 import { useAppNavigation } from '@/navigation/hooks';

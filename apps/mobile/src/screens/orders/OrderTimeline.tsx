@@ -1,9 +1,9 @@
 import type { Order, OrderEvent } from '@sft/contract';
 import { bangkokDay, formatDayMonth, formatMoney, formatTime } from '@sft/domain';
+import { termsText } from '@sft/messages';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 import { useOrderTimeline } from '@/api/hooks/orders';
-import { termsText } from '@/components/trading';
 import { Figure, Loaded, Section, SkeletonRows, Text } from '@/components/ui';
 import { useFailureText, useLanguage, useT } from '@/i18n';
 

@@ -1,5 +1,6 @@
 import type { Order } from '@sft/contract';
 import { formatDate, formatQuantity, formatWeekdayTime, isLive, ZERO } from '@sft/domain';
+import { countOf, fillText, orderText, quantityText, termsText } from '@sft/messages';
 import { clsx } from 'clsx';
 import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
@@ -10,7 +11,6 @@ import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTi
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { View } from 'react-native';
-import { countOf, fillText, orderText, quantityText, termsText } from '@/components/trading';
 import { Icon, statusTones, Text, type IconGlyph } from '@/components/ui';
 import { useFailureText, useLanguage, useT } from '@/i18n';
 import { stateOf, toneOfState, type OrderState } from './order-state';

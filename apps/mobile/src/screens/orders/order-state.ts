@@ -1,6 +1,6 @@
 import type { Order } from '@sft/contract';
 import { CLASS_RULES, isLive, ZERO } from '@sft/domain';
-import { countOf } from '@/components/trading';
+import { countOf } from '@sft/messages';
 import type { StatusTone } from '@/components/ui';
 
 const TONES = {

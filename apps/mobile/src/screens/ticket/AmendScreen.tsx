@@ -1,10 +1,10 @@
 import type { Order } from '@sft/contract';
 import { formatMoney, ZERO } from '@sft/domain';
+import { quantityText, termsText } from '@sft/messages';
 import { View } from 'react-native';
 import { useMoneyGate } from '@/api/hooks/money-gate';
 import { amendOrder, useOrder } from '@/api/hooks/orders';
 import { ConfirmationSheet, useConfirmation } from '@/components/confirmation';
-import { quantityText, termsText } from '@/components/trading';
 import { Button, FailureBanner, FieldError, Screen, Text } from '@/components/ui';
 import { useFailureText, useT } from '@/i18n';
 import { useGoBack, useParams } from '@/navigation/hooks';

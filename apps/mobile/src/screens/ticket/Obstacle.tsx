@@ -1,5 +1,6 @@
 import {
   affordableLimitPrice,
+  formatUnitPrice,
   isGateRefusal,
   orderWarnings,
   payCurrencyOf,
@@ -8,7 +9,7 @@ import {
 } from '@sft/domain';
 import { View } from 'react-native';
 import { useMoneyGate } from '@/api/hooks/money-gate';
-import { formatUnitPrice, GateBanner } from '@/components/finance';
+import { GateBanner } from '@/components/finance';
 import { Banner, Chip, FieldError, type Action } from '@/components/ui';
 import { useFailureText, useT } from '@/i18n';
 import { useAppNavigation } from '@/navigation/hooks';

@@ -1,7 +1,6 @@
-import { estimateOrder, formatWeekdayTime, type OrderDraft } from '@sft/domain';
+import { estimateOrder, formatUnitPrice, formatWeekdayTime, type OrderDraft } from '@sft/domain';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { formatUnitPrice } from '@/components/finance';
 import { Banner, DetailRow, Panel, Text } from '@/components/ui';
 import { useLanguage, useT } from '@/i18n';
 import {

@@ -1,10 +1,10 @@
 import type { Instrument } from '@sft/contract';
-import { ZERO } from '@sft/domain';
+import { formatUnitPrice, ZERO } from '@sft/domain';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePrice } from '@/api/stream';
-import { formatChangePercent, formatUnitPrice, toneOfChange } from '@/components/finance';
+import { formatChangePercent, toneOfChange } from '@/components/finance';
 import { Figure, IconButton, Text } from '@/components/ui';
 import { useT } from '@/i18n';
 import { useGoBack } from '@/navigation/hooks';

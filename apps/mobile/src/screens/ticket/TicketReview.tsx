@@ -1,4 +1,5 @@
 import { checkConsent } from '@sft/domain';
+import { orderText, termsText } from '@sft/messages';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { refreshSubjects } from '@/api/cache';
@@ -7,7 +8,7 @@ import { placeOrder } from '@/api/hooks/orders';
 import { ConfirmationSheet, useMoneyRequest } from '@/components/confirmation';
 import { DisclosureSheet } from '@/components/disclosure';
 import { GateBanner, instrumentName } from '@/components/finance';
-import { orderText, SIDE_LOOKS, termsText, TradingSigns } from '@/components/trading';
+import { SIDE_LOOKS, TradingSigns } from '@/components/trading';
 import { Button, Checkbox, FailureBanner, Header, Screen, Text, useBackKey } from '@/components/ui';
 import { useFailureText, useLanguage, useT } from '@/i18n';
 import { useAppNavigation } from '@/navigation/hooks';

@@ -18,7 +18,7 @@ import {
   type Numeric,
   type OrderDraft,
 } from '@sft/domain';
-import { countOf } from '@/components/trading';
+import { countOf } from '@sft/messages';
 import type { SteadyFacts, TicketFacts } from './facts';
 
 export type Direction = 1 | -1;

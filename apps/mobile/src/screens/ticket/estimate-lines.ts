@@ -4,6 +4,7 @@ import {
   formatDate,
   formatMoney,
   formatQuantity,
+  formatUnitPrice,
   formatWeekdayTime,
   isFundClass,
   payCurrencyOf,
@@ -13,9 +14,7 @@ import {
   type OrderEstimate,
   type Side,
 } from '@sft/domain';
-import type { Language } from '@sft/messages';
-import { formatUnitPrice } from '@/components/finance';
-import { quantityText, rateText } from '@/components/trading';
+import { quantityText, rateText, type Language } from '@sft/messages';
 import type { Translate } from '@/i18n';
 import type { SteadyFacts, TicketFacts } from './facts';
 

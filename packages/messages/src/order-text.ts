@@ -1,21 +1,28 @@
-import type { Order } from '@sft/contract';
+// How the app and the server's notifications word an order.
 import {
   CLASS_RULES,
   dec,
   faceValueOf,
   formatMoney,
   formatQuantity,
+  formatUnitPrice,
   isFundClass,
   isStockClass,
   ONE,
+  type AssetClass,
   type Currency,
   type Numeric,
+  type OrderStatus,
+  type OrderType,
   type Side,
 } from '@sft/domain';
-import { formatUnitPrice } from '@/components/finance';
-import type { Translate } from '@/i18n';
+import type { Translate } from './translate';
 
-type Traded = Pick<Order, 'symbol' | 'assetClass' | 'currency'>;
+interface Traded {
+  symbol: string;
+  assetClass: AssetClass;
+  currency: Currency;
+}
 
 /** A quantity as its market counts it: a bond by its face value. */
 export function countOf({ assetClass }: Traded, quantity: Numeric): Numeric {
@@ -33,7 +40,7 @@ export function quantityText(t: Translate, traded: Traded, quantity: Numeric): s
 }
 
 interface OrderSize {
-  type: Order['type'];
+  type: OrderType;
   quantity?: Numeric | null;
   amount?: Numeric | null;
   limitPrice?: Numeric | null;
@@ -56,14 +63,30 @@ export function orderText(t: Translate, traded: Traded, order: OrderSize & { sid
   return `${t(`orders.${order.side}`)} ${traded.symbol} · ${termsText(t, traded, order)}`;
 }
 
-/** "200 shares filled at an average of ฿19.95", or null when the order's own terms say as much. */
-export function fillText(t: Translate, order: Order): string | null {
-  const { status, avgPrice, limitPrice, filledQty, currency, assetClass } = order;
-  if (!avgPrice || (status === 'filled' && limitPrice && dec(avgPrice).eq(limitPrice))) return null;
-  return t(isFundClass(assetClass) ? 'orders.filledAtNav' : 'orders.filledAt', {
-    size: quantityText(t, order, filledQty),
-    price: formatUnitPrice(avgPrice, currency, assetClass),
+/** "200 shares filled at an average of ฿19.95" */
+export function tradedText(
+  t: Translate,
+  traded: Traded,
+  quantity: Numeric,
+  price: Numeric,
+): string {
+  return t(isFundClass(traded.assetClass) ? 'orders.filledAtNav' : 'orders.filledAt', {
+    size: quantityText(t, traded, quantity),
+    price: formatUnitPrice(price, traded.currency, traded.assetClass),
   });
+}
+
+interface Progress extends Pick<OrderSize, 'limitPrice'> {
+  status: OrderStatus;
+  filledQty: Numeric;
+  avgPrice: Numeric | null;
+}
+
+/** What has traded, or null when the order's own terms say as much. */
+export function fillText(t: Translate, order: Traded & Progress): string | null {
+  const { status, avgPrice, limitPrice, filledQty } = order;
+  if (!avgPrice || (status === 'filled' && limitPrice && dec(avgPrice).eq(limitPrice))) return null;
+  return tradedText(t, order, filledQty, avgPrice);
 }
 
 /** "1 USD = ฿36.00" */
