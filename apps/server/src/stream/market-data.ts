@@ -4,9 +4,9 @@ import { type Channel, type Channels, createBoard } from './channels';
 import type { Outlet } from './outlet';
 
 /** As seldom as keeps a price under 150 ms old on arrival: the cost is per frame, not per quote. */
-const FLUSH_EVERY_MS = 130;
+const FLUSH_EVERY_MS = 135;
 /** Clients take turns, so that no flush keeps the event loop from an order for long. */
-const TURNS = 13;
+const TURNS = 15;
 const TURN_MS = FLUSH_EVERY_MS / TURNS;
 
 interface Subscriber {
