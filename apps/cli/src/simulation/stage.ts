@@ -36,6 +36,8 @@ export function loadServer(
     secret: 's'.repeat(64),
     simulated: true,
     venues: { endpoints, transport },
+    // A real timer would take the order of events out of the seed's hands.
+    gatherCommandsMs: 0,
   };
   return openBackend({ database, clock, settings, log: pino({ level: 'silent' }) });
 }

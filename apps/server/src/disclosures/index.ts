@@ -19,9 +19,9 @@ export interface Disclosures extends Feature {
   erase(tx: Tx, userId: string): Promise<void>;
 }
 
-/** `acked` as an SQL expression, joined by commas, for a statement that reads many users. */
+/** `acked` as an SQL expression, for a statement that reads many users. */
 export const ackedTopicsSql = (userId: string, currentVersions: string) => `(
-  select coalesce(string_agg(topic, ','), '') from disclosure_acks
+  select coalesce(json_agg(topic), '[]') from disclosure_acks
   where user_id = ${userId} and topic || ' ' || version = any(${currentVersions}::text[])
 )`;
 
@@ -58,11 +58,11 @@ export function createDisclosures({
     acknowledge,
     currentVersions,
     async acked(session, userId) {
-      const rows = await session.query<{ topics: string }>(
+      const rows = await session.query<{ topics: string[] }>(
         `select ${ackedTopicsSql('$1', '$2')} as topics`,
         [userId, currentVersions],
       );
-      return rows.flatMap(({ topics }) => topics.split(','));
+      return rows.flatMap(({ topics }) => topics);
     },
     async erase(tx, userId) {
       await tx.orm.delete(disclosureAcks).where(eq(disclosureAcks.userId, userId));

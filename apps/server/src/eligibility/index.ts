@@ -85,7 +85,7 @@ export function createEligibility(deps: EligibilityDeps): Eligibility {
   events.onGap(load);
 
   const standings: Eligibility['standings'] = async (session, userIds) => {
-    const rows = await session.query<Omit<Standing, 'acked'> & { acked: string }>(STANDINGS, [
+    const rows = await session.query<Standing>(STANDINGS, [
       [...userIds],
       disclosures.currentVersions,
     ]);
@@ -93,7 +93,7 @@ export function createEligibility(deps: EligibilityDeps): Eligibility {
     return (userId) => {
       const row = byId.get(userId);
       if (!row) throw new ApiError(401, 'unauthenticated');
-      return { ...row, acked: row.acked.split(',') };
+      return row;
     };
   };
 

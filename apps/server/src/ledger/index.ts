@@ -12,8 +12,7 @@ const LOCK_SPACE = 1;
 /** Users share this many locks, so that even a split for every holder fits PostgreSQL's lock table. */
 const LOCK_STRIPES = 4096;
 
-/** Two transactions whose users have different stripes never wait for each other. */
-export const lockStripeOf = (userId: string) => parseInt(userId.slice(-6), 16) % LOCK_STRIPES;
+const lockStripeOf = (userId: string) => parseInt(userId.slice(-6), 16) % LOCK_STRIPES;
 
 export interface Unsettled {
   amount: Decimal;

@@ -47,7 +47,7 @@ export function admit(
   const balances = freeBalances(books, outlineOf(application));
   const draft = ticket.sellAll ? { ...ticket, quantity: balances.units } : ticket;
   const facts = tradeFacts(deps, instrument, balances, now);
-  const check = investor ? checkOrder(draft, { ...facts, investor }) : checkTrade(draft, facts);
+  const check = investor ? checkOrder(draft, { investor, ...facts }) : checkTrade(draft, facts);
 
   if (!check.ok) {
     const hasNothingToSell = ticket.sellAll && check.refusal.code === 'not_positive';

@@ -74,7 +74,7 @@ export function openChanges(deps: OrdersDeps, books: Books, tx: Tx) {
 
     async save() {
       if (changed.size === 0) return;
-      const orders = [...changed.values()].map(({ order, history }) => ({ ...order, history }));
+      const orders = [...changed.values()].map(({ order, history }) => ({ history, ...order }));
       const outbox = [...commands.values()];
       write(tx, { orders, fills, outbox });
       await notifications.add(tx, notices());

@@ -12,6 +12,8 @@ import type { Venues } from '../venues';
 export interface OrderSettings {
   /** Orders that a node takes at once; more get a 503. */
   maxOrdersInIntake?: number;
+  /** How long commands gather after a claim that found several: each claim has its cost. */
+  gatherCommandsMs?: number;
 }
 
 export interface OrdersDeps extends Foundation<OrderSettings> {

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { PlatformCommand, PlatformEvent } from '@sft/contract/protocols';
 import type { AssetClass } from '@sft/domain';
 import { VenueFailure } from '../venues';
@@ -11,6 +12,7 @@ import { createWorker } from './worker';
 
 const ASK_AFTER_MS = 5_000;
 const RECONCILE_EVERY_MS = 60_000;
+const DEFAULT_GATHER_MS = 10;
 const MAX_UNBOOKED_NEWS = 100_000;
 
 export type Gateway = ReturnType<typeof openGateway>;
@@ -21,6 +23,7 @@ export type Gateway = ReturnType<typeof openGateway>;
  */
 export function openGateway(deps: OrdersDeps, assetClass: AssetClass, epoch: number) {
   const { database, clock, venues } = deps;
+  const { gatherCommandsMs = DEFAULT_GATHER_MS } = deps.settings;
   const log = deps.log.child({ venue: assetClass });
   const nowMs = () => clock.now().getTime();
   /** Orders that wait on the venue, with the time at which to ask after each. */
@@ -95,6 +98,7 @@ export function openGateway(deps: OrdersDeps, assetClass: AssetClass, epoch: num
     const commands = await claimCommands(database, assetClass, epoch);
     commands.forEach(send);
     if (commands.length === MAX_CLAIM) sending.wake();
+    else if (commands.length > 1 && gatherCommandsMs > 0) await sleep(gatherCommandsMs);
   }, failed);
 
   const reconciler = createReconciler({ database, log, assetClass, link, learn });

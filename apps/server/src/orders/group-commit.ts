@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { isDatabaseDown } from '../database';
 import { createWorker } from './worker';
 
@@ -15,11 +16,15 @@ interface Waiting<Item, Result> {
  */
 export function createGroupCommit<Item, Result>(commit: (items: Item[]) => Promise<Result[]>) {
   const waiting: Waiting<Item, Result>[] = [];
+  let answered = Promise.resolve();
 
   async function write(batch: Waiting<Item, Result>[]) {
     try {
       const results = await commit(batch.map(({ item }) => item));
-      results.forEach((result, index) => batch[index]?.resolve(result));
+      // The next batch leaves first, so that the database works while this one is answered.
+      answered = setImmediate().then(() =>
+        results.forEach((result, index) => batch[index]?.resolve(result)),
+      );
     } catch (error) {
       if (batch.length === 1 || isDatabaseDown(error)) {
         return batch.forEach(({ reject }) => reject(error));
@@ -32,9 +37,8 @@ export function createGroupCommit<Item, Result>(commit: (items: Item[]) => Promi
 
   const writer = createWorker(
     async () => {
-      const batch = waiting.splice(0, MAX_BATCH);
-      if (waiting.length > 0) writer.wake();
-      if (batch.length > 0) await write(batch);
+      while (waiting.length > 0) await write(waiting.splice(0, MAX_BATCH));
+      await answered;
     },
     // `write` hands every failure to the items that it concerns.
     () => {},

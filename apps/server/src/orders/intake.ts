@@ -4,7 +4,7 @@ import type { Tx } from '../database';
 import { investorIn, refusalError } from '../eligibility';
 import { ApiError } from '../http';
 import { fingerprintOf, type KeyedRequest } from '../keys';
-import { lockStripeOf, MAIN_BOOK, type Books } from '../ledger';
+import { MAIN_BOOK, type Books } from '../ledger';
 import { heldAccountOf } from './accounts';
 import { admit, outlineOf, type Application } from './admission';
 import { openChanges } from './changes';
@@ -17,8 +17,6 @@ import { readOrders } from './store';
 import { readTicket } from './ticket';
 
 const DEFAULT_MAX_ORDERS_IN_INTAKE = 1000;
-/** While one lane waits for the database, the other works. They share no user, so no lock. */
-const LANES = 2;
 
 type Submission = Application & KeyedRequest;
 
@@ -74,12 +72,10 @@ export function createIntake(deps: OrdersDeps, isUnreachable: (assetClass: Asset
     return outcomes;
   }
 
-  const lanes = Array.from({ length: LANES }, () =>
-    createGroupCommit((batch: Submission[]) =>
-      ledger.transact(
-        batch.map(({ userId }) => userId),
-        (books, tx) => takeBatch(batch, books, tx),
-      ),
+  const batches = createGroupCommit((batch: Submission[]) =>
+    ledger.transact(
+      batch.map(({ userId }) => userId),
+      (books, tx) => takeBatch(batch, books, tx),
     ),
   );
 
@@ -100,7 +96,7 @@ export function createIntake(deps: OrdersDeps, isUnreachable: (assetClass: Asset
       inIntake += 1;
       try {
         await auth.confirm(userId, body.confirmation);
-        const outcome = await lanes[lockStripeOf(userId) % LANES]!.add(submission);
+        const outcome = await batches.add(submission);
         if (outcome instanceof ApiError) throw outcome;
         return outcome;
       } finally {
@@ -108,6 +104,6 @@ export function createIntake(deps: OrdersDeps, isUnreachable: (assetClass: Asset
       }
     },
     size: () => inIntake,
-    idle: async () => void (await Promise.all(lanes.map((lane) => lane.idle()))),
+    idle: batches.idle,
   };
 }

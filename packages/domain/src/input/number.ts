@@ -1,4 +1,4 @@
-import { dec, type Decimal, decimalPlaces } from '../decimal';
+import { dec, type Decimal, decimalPlaces, ZERO } from '../decimal';
 import type { Refusal } from '../refusal';
 import { plainText } from './digits';
 import { accepted, type Parsed, refused } from './parsed';
@@ -19,7 +19,7 @@ export function checkNumber(
   value: Decimal,
   { maxDecimals = 8, allowZero }: NumberRules = {},
 ): Refusal | null {
-  if (allowZero ? value.lt('0') : value.lte('0')) return { code: 'not_positive', params: {} };
+  if (allowZero ? value.lt(ZERO) : value.lte(ZERO)) return { code: 'not_positive', params: {} };
   if (value.gt(LARGEST)) return { code: 'number_too_large', params: {} };
   if (decimalPlaces(value) <= maxDecimals) return null;
   return maxDecimals === 0
