@@ -75,6 +75,7 @@ export function openGateway(deps: OrdersDeps, assetClass: AssetClass, epoch: num
     onUp() {
       unreachable = false;
       reconcileSoon();
+      sending.wake();
       reconciling.wake();
     },
     onFenced: () => (closed = true),
@@ -95,7 +96,7 @@ export function openGateway(deps: OrdersDeps, assetClass: AssetClass, epoch: num
     // One fresh attempt to connect, so that a blink of the network rejects no order.
     if (!link.isUp()) unreachable = !(await link.ping());
     if (closed || stopping) return;
-    const commands = await claimCommands(database, assetClass, epoch);
+    const commands = await claimCommands(database, assetClass, epoch, link.isUp());
     commands.forEach(send);
     if (commands.length === MAX_CLAIM) sending.wake();
     else if (commands.length > 1 && gatherCommandsMs > 0) await sleep(gatherCommandsMs);

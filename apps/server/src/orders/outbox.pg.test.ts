@@ -18,7 +18,7 @@ test('a claim does not read again the rows that earlier claims took', async () =
     await database.query(QUEUE, [10]);
     return database.transaction(async (tx) => {
       const [before] = await tx.query(ENTRIES_READ);
-      expect(await claimCommands(tx, 'th_stock', 1)).toHaveLength(10);
+      expect(await claimCommands(tx, 'th_stock', 1, true)).toHaveLength(10);
       return (await tx.query(ENTRIES_READ))[0].count - before.count;
     });
   };

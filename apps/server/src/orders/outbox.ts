@@ -12,7 +12,7 @@ const CLAIM = `
   with claimed as (
     delete from outbox where ctid = any(array(
       select ctid from outbox
-      where asset_class = $1
+      where asset_class = $1 and ($3 or kind <> 'cancel')
         and exists (select from venue_leases where asset_class = $1 and epoch = $2)
       order by order_id, kind limit (select ${MAX_CLAIM}) for update skip locked
     ))
@@ -20,9 +20,18 @@ const CLAIM = `
   )
   select command from claimed order by order_id, kind`;
 
-/** Takes commands out for good. From this commit on they may have left, and are never sent blindly again. */
-export async function claimCommands(session: Session, assetClass: AssetClass, epoch: number) {
-  const rows = await session.query<{ command: PlatformCommand }>(CLAIM, [assetClass, epoch]);
+/**
+ * Takes commands out for good. From this commit on they may have left, and are never sent blindly
+ * again. Cancels stay while the venue is down, as nothing would resend one for a finished order.
+ */
+export async function claimCommands(
+  session: Session,
+  assetClass: AssetClass,
+  epoch: number,
+  isVenueUp: boolean,
+) {
+  const params = [assetClass, epoch, isVenueUp];
+  const rows = await session.query<{ command: PlatformCommand }>(CLAIM, params);
   return rows.map((row) => row.command);
 }
 

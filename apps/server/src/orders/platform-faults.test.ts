@@ -23,19 +23,25 @@ async function wait(seconds: number) {
   await standin.sandbox.moveClock({ body: { now } });
 }
 
-test('an order that an operator ends is cancelled at the platform too', async () => {
-  const trader = await newTrader(standin);
-  const order = await trader.place();
-  expect(await trader.latest(order)).toMatchObject({ status: 'open' });
-  await standin.backend.operations.resolveOrder(
-    { orderId: order.id, fills: [] },
-    { reference: order.id, reason: 'By telephone', by: { operator: 'test' } },
-  );
-  await expect
-    .poll(() => atPlatform(trader.userId))
-    .toMatchObject([{ update: { status: 'cancelled' } }]);
-  expect(await trader.cash()).toMatchObject({ available: '10000.00', onHold: '0.00' });
-});
+test.each(['normal', 'unreachable'] as const)(
+  'an order that an operator ends while the platform is %s is cancelled there too',
+  async (mode) => {
+    const trader = await newTrader(standin);
+    const order = await trader.place();
+    expect(await trader.latest(order)).toMatchObject({ status: 'open' });
+    await setMode(mode);
+    await standin.backend.operations.resolveOrder(
+      { orderId: order.id, fills: [] },
+      { reference: order.id, reason: 'By telephone', by: { operator: 'test' } },
+    );
+    await wait(2);
+    await setMode('normal');
+    await expect
+      .poll(() => atPlatform(trader.userId))
+      .toMatchObject([{ update: { status: 'cancelled' } }]);
+    expect(await trader.cash()).toMatchObject({ available: '10000.00', onHold: '0.00' });
+  },
+);
 
 describe('the platform fails', () => {
   test.each(['slow', 'lose_ack'] as const)(
