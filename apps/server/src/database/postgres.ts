@@ -76,7 +76,7 @@ export async function openPostgres(
   return {
     ...sessionOn(pool),
     engine: 'postgres',
-    async transaction(work) {
+    async transaction(work, { readsFirst = false } = {}) {
       const client = await pool.connect();
       const session = sessions.get(client)!;
       const committed: (() => void)[] = [];
@@ -101,6 +101,7 @@ export async function openPostgres(
       let result;
       try {
         send('begin');
+        if (!readsFirst) await answered();
         result = await work(tx).finally(close);
         const [ending] = await Promise.all([client.query(`${notices}commit`), answered()]);
         // PostgreSQL answers COMMIT with ROLLBACK when `work` swallowed a failed statement.

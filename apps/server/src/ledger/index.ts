@@ -1,5 +1,5 @@
 import { dec, maxOf, ZERO, type Decimal } from '@sft/domain';
-import type { Session, Tx } from '../database';
+import type { Session, Tx, TxOptions } from '../database';
 import type { Feature, Foundation } from '../foundation';
 import type { Account, Balance } from './accounts';
 import { BALANCE_COLUMNS, openBooks, toBalance, type BalanceRow, type Books } from './books';
@@ -28,6 +28,7 @@ export interface Ledger extends Feature {
   transact<Result>(
     userIds: Iterable<string>,
     work: (books: Books, tx: Tx) => Promise<Result>,
+    options?: TxOptions,
   ): Promise<Result>;
   /** Every account of these users that is not empty, in all their books. */
   balancesOf(session: Session, userIds: string[]): Promise<(Account & Balance)[]>;
@@ -37,7 +38,7 @@ export interface Ledger extends Feature {
 
 export function createLedger({ database, clock }: Foundation): Ledger {
   return {
-    transact(userIds, work) {
+    transact(userIds, work, options) {
       const locked = new Set(userIds);
       const stripes = [...locked].map(lockStripeOf).sort((a, b) => a - b);
       return database.transaction(async (tx) => {
@@ -49,7 +50,7 @@ export function createLedger({ database, clock }: Foundation): Ledger {
         const result = await work(books, tx);
         books.save();
         return result;
-      });
+      }, options);
     },
 
     async balancesOf(session, userIds) {

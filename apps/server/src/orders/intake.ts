@@ -76,6 +76,7 @@ export function createIntake(deps: OrdersDeps, isUnreachable: (assetClass: Asset
     ledger.transact(
       batch.map(({ userId }) => userId),
       (books, tx) => takeBatch(batch, books, tx),
+      { readsFirst: true },
     ),
   );
 
