@@ -199,6 +199,27 @@ test('a transfer that never reached the bank stays as the operator resolved it',
   expect(await customer.baht()).toBe('10000.00 + 0.00');
 });
 
+test('a transfer resolved as done that the bank never got is reported, and can be undone', async () => {
+  const customer = await newCustomer();
+  const logged = vi.spyOn(backend.log, 'error');
+  bank.setMode('unreachable');
+  const deposit = await customer.transfer('deposit', '1000');
+  await standin.settle();
+  await resolve(deposit, 'done');
+  bank.setMode('normal');
+  await wait(31);
+  expect(logged).toHaveBeenCalledWith(
+    { transferId: deposit.id },
+    expect.stringMatching('no record'),
+  );
+  expect((await customer.api.getClosingChecklist()).checklist).toContainEqual({
+    step: 'transfers',
+    count: 1,
+  });
+  await resolve(deposit, 'failed');
+  expect(await customer.baht()).toBe('10000.00 + 0.00');
+});
+
 test('a quote converts once, at its rate, and not after it expires; "all" leaves nothing', async () => {
   const customer = await newCustomer();
   const quote = (currency, amount) => customer.api.quoteConversion({ body: { currency, amount } });

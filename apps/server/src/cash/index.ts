@@ -6,7 +6,7 @@ import type { Feature } from '../foundation';
 import { ApiError, pageFrom, readCursor } from '../http';
 import { readCash } from './balances';
 import type { CashDeps } from './deps';
-import { findTransfer, present, readLiveTransfers, readOwnTransfer } from './records';
+import { countUnconfirmed, findTransfer, present, readOwnTransfer } from './records';
 import { createRequests } from './requests';
 import { conversionQuotes, transfers, type TransferRow } from './schema';
 import { createSettling } from './settling';
@@ -51,7 +51,7 @@ export function createCash(deps: CashDeps): Cash {
       await settling.runDue(now);
     },
 
-    countLive: async (session, userId) => (await readLiveTransfers(session, userId)).length,
+    countLive: countUnconfirmed,
 
     async resolve(id, status, record) {
       const transfer = await findTransfer(database, id);

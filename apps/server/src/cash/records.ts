@@ -18,6 +18,10 @@ export async function readOwnTransfer(session: Session, userId: string, id: stri
   return transfer;
 }
 
+/** Those that the bank has not had its last word on, even if an operator has resolved them. */
+export const countUnconfirmed = (session: Session, userId: string) =>
+  session.orm.$count(transfers, and(eq(transfers.userId, userId), isNotNull(transfers.dueAt)));
+
 export const readLiveTransfers = (session: Session, userId: string) =>
   session.orm
     .select()

@@ -86,8 +86,11 @@ export function createSettling({ database, clock, events, log, bank, ledger }: C
       ? bank.requestTransfer(id, requestOf(transfer))
       : bank.findTransfer(id));
     if (!answer) {
-      // It never arrived and is not sent again, so the operator's word is the last.
-      if (transfer.finishedAt) await stopAsking(database, id);
+      // It never arrived and is not sent again. Money that we booked for it needs a person's look.
+      if (transfer.status === 'failed') await stopAsking(database, id);
+      if (transfer.status === 'done') {
+        log.error({ transferId: id }, 'the bank has no record of a transfer resolved as done');
+      }
       return;
     }
     if (answer.currency !== transfer.currency || !dec(answer.amount).eq(transfer.amount)) {
