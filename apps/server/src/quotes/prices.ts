@@ -1,8 +1,8 @@
 import type { PlatformMessage } from '@sft/contract/protocols';
 import type { SavedPrice } from './saved-prices';
 
-/** A confirmed price is announced again this often, well before the app would grey it at 60 s. */
-const ANNOUNCE_CONFIRMED_MS = 20_000;
+/** A whole quote goes out again this often, well before the app would grey it at 60 s. */
+const ANNOUNCE_AGAIN_MS = 20_000;
 
 export type Reference = PlatformMessage<'reference'>;
 
@@ -32,6 +32,11 @@ export function createPrices({ onTick, onChange }: PriceListeners) {
   const references = new Map<string, Reference>();
   const unsaved = new Set<Price>();
 
+  function announce(entry: Price) {
+    entry.announcedAsOfMs = entry.asOfMs;
+    onChange(entry.instrumentId);
+  }
+
   return {
     get: (instrumentId: string) => prices.get(instrumentId),
     referenceOf: (instrumentId: string) => references.get(instrumentId),
@@ -52,15 +57,17 @@ export function createPrices({ onTick, onChange }: PriceListeners) {
         prices.set(instrumentId, entry);
       }
       if (entry.tickAtMs !== null && atMs < entry.tickAtMs) return;
-      const isOnlyATick = entry.tickAtMs !== null && entry.previousClose === previousClose;
+      const isOnlyATick =
+        entry.tickAtMs !== null &&
+        entry.previousClose === previousClose &&
+        atMs - entry.announcedAsOfMs < ANNOUNCE_AGAIN_MS;
       entry.asOfMs = entry.tickAtMs === null ? atMs : Math.max(entry.asOfMs, atMs);
       entry.tickAtMs = atMs;
       entry.price = price;
       entry.previousClose = previousClose;
       unsaved.add(entry);
-      entry.announcedAsOfMs = entry.asOfMs;
       onTick(instrumentId, price);
-      if (!isOnlyATick) onChange(instrumentId);
+      if (!isOnlyATick) announce(entry);
     },
 
     confirm(instrumentIds: Iterable<string>, atMs: number): void {
@@ -68,9 +75,7 @@ export function createPrices({ onTick, onChange }: PriceListeners) {
         const entry = prices.get(instrumentId);
         if (!entry || atMs <= entry.asOfMs) continue;
         entry.asOfMs = atMs;
-        if (atMs - entry.announcedAsOfMs < ANNOUNCE_CONFIRMED_MS) continue;
-        entry.announcedAsOfMs = atMs;
-        onChange(instrumentId);
+        if (atMs - entry.announcedAsOfMs >= ANNOUNCE_AGAIN_MS) announce(entry);
       }
     },
 
