@@ -18,8 +18,8 @@ export const savedPortfolio: Journey = {
     await s.keys(s.investor.confirmation.pin);
     await s.page.getByTestId('order-state').waitFor();
     await s.page.waitForFunction(() => localStorage.getItem('saved-queries')?.includes('totalThb'));
-    await s.page.goto('/api/health');
-    await s.page.evaluate(() => localStorage.setItem('last-active', '1'));
+    // On the next page, as the one that leaves saves the time of its last use.
+    await s.page.addInitScript(() => localStorage.setItem('last-active', '1'));
     await s.page.goto('/');
     await s.see('refusal.unauthenticated');
   },
