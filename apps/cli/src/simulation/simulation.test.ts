@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { openTestDatabase } from '../testing/databases';
 import { PLANTED_BUGS } from './planted-bugs';
@@ -22,6 +23,20 @@ test('a seed replays exactly, and another seed does not', async () => {
   const other = await runSeed(stage, { seed: 7, steps: 100 });
   expect(await runSeed(stage, { seed: 6, steps: 100 })).toEqual(first);
   expect(other.digest).not.toBe(first.digest);
+});
+
+test('a seed replays exactly, however long the database takes to answer', async () => {
+  const { database } = stage;
+  const late = (answer) => sleep(1).then(answer);
+  const slow = {
+    ...database,
+    query: (...args) => late(() => database.query(...args)),
+    transaction: (...args) => late(() => database.transaction(...args)),
+  };
+  const options = { seed: 6, steps: 100 };
+  expect(await runSeed({ ...stage, database: slow }, options)).toEqual(
+    await runSeed(stage, options),
+  );
 });
 
 test.each([

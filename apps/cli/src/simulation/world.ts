@@ -8,8 +8,14 @@ import type { PlantedBug } from './planted-bugs';
 import { LISTINGS, loadServer, VENUE_TOKEN, type Stage } from './stage';
 import { takeTurnsOn, type Outcome } from './turns';
 
-/** More turns of the event loop than the server's longest chain of workers needs. */
-const EVENT_LOOP_TURNS = 4;
+/**
+ * Until the server waits only on what the seed controls. Work left pending would race the real
+ * database, whose speed would then decide the order of events.
+ */
+async function serverIsWaiting() {
+  do await setImmediate();
+  while (process.getActiveResourcesInfo().includes('Immediate'));
+}
 
 export interface Request {
   userId: string;
@@ -94,7 +100,7 @@ export async function createWorld(stage: Stage, dice: Dice, bug: PlantedBug = {}
 
     /** Lets one waiting thing happen: a frame arrives, or the database does one piece of work. */
     async proceed(outcome: Outcome): Promise<boolean> {
-      for (let turn = 0; turn < EVENT_LOOP_TURNS; turn++) await setImmediate();
+      await serverIsWaiting();
       const { network, turns } = world.node;
       const deliveries = outcome === 'unanswered' ? [] : network.deliveries();
       const choices = deliveries.length + turns.count();
@@ -109,6 +115,7 @@ export async function createWorld(stage: Stage, dice: Dice, bug: PlantedBug = {}
     async runFor(events: number): Promise<boolean> {
       const outcome = world.databaseIsDown ? 'down' : 'done';
       for (let done = 0; done < events; done++) if (!(await world.proceed(outcome))) return true;
+      await serverIsWaiting();
       return false;
     },
   };
