@@ -12,7 +12,15 @@ import {
 } from '@sft/domain';
 import { REASONS, reasonFromVenue } from './reasons';
 import type { OrderRow, Reason, Report } from './schema';
-import { beginStep, finish, holdNeededBy, record, releaseSpareHold, type Step } from './step';
+import {
+  beginStep,
+  finish,
+  holdNeededBy,
+  recall,
+  record,
+  releaseSpareHold,
+  type Step,
+} from './step';
 
 /** Something learnt about an order from its venue, or from failing to reach it. */
 export type News =
@@ -79,12 +87,6 @@ function onReport(step: Step, report: Report): Step | null {
   const { order } = step;
   if (report.revision <= order.revision) return null;
   order.revision = report.revision;
-  if (!isLive(order.status)) {
-    if (report.status !== 'open' || order.status === 'filled') return null;
-    // We gave the order up and released its hold, so it must not go on trading.
-    step.commands.push({ type: 'cancel', orderId: order.id });
-    return step;
-  }
   if (report.status !== 'rejected') acknowledge(step);
   order.report = report;
   heedReport(step);
@@ -139,14 +141,37 @@ function onRefusal(step: Step, refusal: PlatformMessage<'request_refused'>): Ste
   return step;
 }
 
+/** Until its send-by time an order may still be on its way. After it, the venue refuses it. */
+const neverArrives = ({ sendBy }: OrderRow, { known, at }: { known: boolean; at: number }) =>
+  !known && sendBy !== null && at > sendBy.getTime();
+
 function giveUp(step: Step, reason: Reason): Step | null {
   if (step.order.status !== 'submitted') return null;
   finish(step, 'reject', reason);
   return step;
 }
 
+function endRecall(step: Step): Step | null {
+  if (!step.order.cancelRequested) return null;
+  step.order.cancelRequested = false;
+  return step;
+}
+
+/** All that is left to learn of an order that has ended: late fills, and whether it still trades. */
+function decideAfterEnd(step: Step, news: News): Step | null {
+  const { order } = step;
+  if (news.type === 'fill') return onFill(step, news);
+  if (news.type === 'checked') return neverArrives(order, news) ? endRecall(step) : null;
+  if (news.type !== 'order_update') return null;
+  if (news.status !== 'open') return endRecall(step);
+  if (news.revision <= order.revision || order.status === 'filled') return null;
+  order.revision = news.revision;
+  return recall(step);
+}
+
 function decide(step: Step, news: News): Step | null {
-  const { amend, sendBy } = step.order;
+  if (!isLive(step.order.status)) return decideAfterEnd(step, news);
+  const { amend } = step.order;
   switch (news.type) {
     case 'fill':
       return onFill(step, news);
@@ -159,9 +184,8 @@ function decide(step: Step, news: News): Step | null {
         ? dropAmend(step, news.amendId, REASONS.unreachable)
         : giveUp(step, REASONS.unreachable);
     case 'checked':
-      // Until its send-by time a command may still be on its way. After it, the venue refuses it.
       if (!news.known) {
-        return sendBy && news.at > sendBy.getTime() ? giveUp(step, REASONS.notReceived) : null;
+        return neverArrives(step.order, news) ? giveUp(step, REASONS.notReceived) : null;
       }
       if (amend && news.amendId === amend.amendId) {
         adoptAmend(step);

@@ -23,25 +23,53 @@ async function wait(seconds: number) {
   await standin.sandbox.moveClock({ body: { now } });
 }
 
-test.each(['normal', 'unreachable'] as const)(
-  'an order that an operator ends while the platform is %s is cancelled there too',
-  async (mode) => {
-    const trader = await newTrader(standin);
-    const order = await trader.place();
-    expect(await trader.latest(order)).toMatchObject({ status: 'open' });
-    await setMode(mode);
-    await standin.backend.operations.resolveOrder(
+describe('an operator ends an order', () => {
+  const end = (order) =>
+    standin.backend.operations.resolveOrder(
       { orderId: order.id, fills: [] },
       { reference: order.id, reason: 'By telephone', by: { operator: 'test' } },
     );
-    await wait(2);
+  const stillRecalled = (order) =>
+    standin.backend.database.query('select from orders where id = $1 and cancel_requested', [
+      order.id,
+    ]);
+
+  test.each(['normal', 'unreachable', 'lose_order', 'lose_ack'] as const)(
+    'while the platform is %s: it is cancelled there too',
+    async (mode) => {
+      const trader = await newTrader(standin);
+      const order = await trader.place();
+      expect(await trader.latest(order)).toMatchObject({ status: 'open' });
+      await setMode(mode);
+      await end(order);
+      await wait(2);
+      expect(await trader.latest(order)).toMatchObject({
+        status: 'cancelled',
+        cancelRequested: false,
+      });
+      await setMode('normal');
+      await wait(6);
+      await expect
+        .poll(() => atPlatform(trader.userId))
+        .toMatchObject([{ update: { status: 'cancelled' } }]);
+      await expect.poll(() => stillRecalled(order)).toEqual([]);
+      expect(await trader.cash()).toMatchObject({ available: '10000.00', onHold: '0.00' });
+      expect(await trader.notices()).toMatchObject([{ title: 'Buy PTT: cancelled' }]);
+    },
+  );
+
+  test('that the platform never had: it is asked after until its send-by time', async () => {
+    const trader = await newTrader(standin);
+    await setMode('lose_order');
+    const order = await trader.place();
+    await end(order);
     await setMode('normal');
-    await expect
-      .poll(() => atPlatform(trader.userId))
-      .toMatchObject([{ update: { status: 'cancelled' } }]);
-    expect(await trader.cash()).toMatchObject({ available: '10000.00', onHold: '0.00' });
-  },
-);
+    await wait(6);
+    expect(await stillRecalled(order)).toHaveLength(1);
+    await wait(30);
+    expect(await stillRecalled(order)).toEqual([]);
+  });
+});
 
 describe('the platform fails', () => {
   test.each(['slow', 'lose_ack'] as const)(

@@ -45,7 +45,7 @@ export function present(order: OrderRow, instrument: Instrument, language: Langu
     queued: order.sendAt !== null,
     sendAt: order.sendAt?.toISOString() ?? null,
     pending: status === 'submitted' && order.sendAt === null,
-    cancelRequested: order.cancelRequested,
+    cancelRequested: order.cancelRequested && isLive(status),
     pendingAmend: amend && { quantity: amend.quantity, limitPrice: amend.limitPrice },
     held: isBuy ? money(order.held) : NO_MONEY,
     spent: isBuy ? cashMoved : NO_MONEY,

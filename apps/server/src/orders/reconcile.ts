@@ -10,13 +10,16 @@ import { keyOfFill, ORDER_COLUMNS, readBookedFills, readOrders } from './store';
 
 /** Whether the order waits on its venue: for an answer, or for fills that an answer counted. */
 export const isUnanswered = (order: OrderRow) =>
-  isLive(order.status) &&
-  (order.status === 'submitted' || order.cancelRequested || !!order.amend || !!order.report);
+  order.status === 'submitted' || order.cancelRequested || !!order.amend || !!order.report;
 
 const AT_VENUE = `
   select ${ORDER_COLUMNS} from orders
   where closed_at is null and send_at is null and asset_class = $1 and (user_id, id) > ($2, $3)
   order by user_id, id limit ${MAX_ORDERS_PER_STATUS_REQUEST}`;
+
+const RECALLED = `
+  select id from orders
+  where cancel_requested and closed_at is not null and asset_class = $1 order by id`;
 
 interface Reconciling {
   database: Database;
@@ -49,7 +52,7 @@ export function createReconciler({ database, log, assetClass, link, learn }: Rec
         amendId: status?.update.amendId,
         at: answer.at,
       };
-      if (unknown.has(order.id) && order.status !== 'submitted') {
+      if (unknown.has(order.id) && isLive(order.status) && order.status !== 'submitted') {
         log.error({ orderId: order.id }, 'the venue has lost an order that it had accepted');
       }
       if (!status) return unknown.has(order.id) ? learn(order.id, [checked]) : undefined;
@@ -82,13 +85,15 @@ export function createReconciler({ database, log, assetClass, link, learn }: Rec
     ]);
   }
 
+  async function some(orderIds: string[]) {
+    for (let from = 0; from < orderIds.length; from += MAX_ORDERS_PER_STATUS_REQUEST) {
+      const ids = orderIds.slice(from, from + MAX_ORDERS_PER_STATUS_REQUEST);
+      await check((await readOrders(database, ids)).filter(isUnanswered));
+    }
+  }
+
   return {
-    async some(orderIds: string[]) {
-      for (let from = 0; from < orderIds.length; from += MAX_ORDERS_PER_STATUS_REQUEST) {
-        const ids = orderIds.slice(from, from + MAX_ORDERS_PER_STATUS_REQUEST);
-        await check((await readOrders(database, ids)).filter(isUnanswered));
-      }
-    },
+    some,
     async all() {
       let page: OrderRow[] = [];
       do {
@@ -97,6 +102,8 @@ export function createReconciler({ database, log, assetClass, link, learn }: Rec
         page = await database.query<OrderRow>(AT_VENUE, [assetClass, ...after]);
         await check(page);
       } while (page.length === MAX_ORDERS_PER_STATUS_REQUEST);
+      const recalled = await database.query<{ id: string }>(RECALLED, [assetClass]);
+      await some(recalled.map(({ id }) => id));
       await sweepFills();
     },
   };

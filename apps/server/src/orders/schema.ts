@@ -67,6 +67,7 @@ export const orders = pgTable(
     sendAt: instant('send_at'),
     /** Set once the order is in the outbox. The venue refuses it after this. */
     sendBy: instant('send_by'),
+    /** Outlives an order that we ended alone, until its venue is known not to trade it. */
     cancelRequested: boolean('cancel_requested').notNull(),
     amend: jsonb('amend').$type<PendingAmend>(),
     /** Of the venue's newest report; 0 until there is one. */
@@ -90,6 +91,9 @@ export const orders = pgTable(
     index('orders_queued')
       .on(table.sendAt, table.id)
       .where(sql`send_at is not null`),
+    index('orders_recalled')
+      .on(table.assetClass)
+      .where(sql`cancel_requested and closed_at is not null`),
   ],
 );
 

@@ -46,6 +46,23 @@ afterAll(async () => {
   rmSync(simulatorDir, { recursive: true });
 });
 
+test('the lost cancel of an order that an operator ended is sent again after a restart', async () => {
+  const trader = await newTrader(standin);
+  const order = await trader.place();
+  await setMode('lose_order');
+  await standin.backend.operations.resolveOrder(
+    { orderId: order.id, fills: [] },
+    { reference: order.id, reason: 'By telephone', by: { operator: 'test' } },
+  );
+  await trader.latest(order);
+  expect(await database.query('select from outbox')).toEqual([]);
+  expect(atPlatform(trader.userId)).toMatchObject([{ update: { status: 'open' } }]);
+  await restart();
+  await expect
+    .poll(() => atPlatform(trader.userId))
+    .toMatchObject([{ update: { status: 'cancelled' } }]);
+});
+
 describe('the same request twice', () => {
   test('a double tap makes one order and one hold', async () => {
     const trader = await newTrader(standin);

@@ -65,6 +65,13 @@ export function releaseSpareHold(step: Step) {
   setHold(step, minOf(dec(step.order.held), holdNeededBy(step.order)));
 }
 
+/** The order has ended here and holds nothing, so it must not go on trading at its venue. */
+export function recall(step: Step): Step {
+  step.order.cancelRequested = true;
+  step.commands.push({ type: 'cancel', orderId: step.order.id });
+  return step;
+}
+
 export function finish(step: Step, event: 'fill_all' | 'cancel' | 'reject', reason?: Reason) {
   const { order } = step;
   const status = nextStatus(order.status, event);

@@ -1,0 +1,1 @@
+CREATE INDEX "orders_recalled" ON "orders" USING btree ("asset_class") WHERE cancel_requested and closed_at is not null;
