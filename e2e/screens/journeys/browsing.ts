@@ -97,9 +97,18 @@ export const empty: Journey = {
   cash: (s) => s.open('/cash'),
   statement: (s) => s.pressRow(s.t('cash.statementHint')),
   'held-cash': (s) => s.open('/holds/THB'),
-  'unknown-order': (s) => s.open(`/orders/${crypto.randomUUID()}`),
-  'unknown-instrument': (s) => s.open(`/instruments/${crypto.randomUUID()}`),
-  'unknown-article': (s) => s.open(`/insights/${crypto.randomUUID()}`),
+  async 'unknown-order'(s) {
+    await s.open(`/orders/${crypto.randomUUID()}`);
+    await s.see('refusal.not_found');
+  },
+  async 'unknown-instrument'(s) {
+    await s.open(`/instruments/${crypto.randomUUID()}`);
+    await s.see('refusal.not_found');
+  },
+  async 'unknown-article'(s) {
+    await s.open(`/insights/${crypto.randomUUID()}`);
+    await s.see('insights.goneTitle');
+  },
 };
 
 export const gated: Journey = {
