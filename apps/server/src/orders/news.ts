@@ -14,9 +14,9 @@ import { REASONS, reasonFromVenue } from './reasons';
 import type { OrderRow, Reason, Report } from './schema';
 import {
   beginStep,
+  cancelAtVenue,
   finish,
   holdNeededBy,
-  recall,
   record,
   releaseSpareHold,
   type Step,
@@ -166,7 +166,8 @@ function decideAfterEnd(step: Step, news: News): Step | null {
   if (news.status !== 'open') return endRecall(step);
   if (news.revision <= order.revision || order.status === 'filled') return null;
   order.revision = news.revision;
-  return recall(step);
+  // We gave the order up and released its hold, so it must not go on trading.
+  return cancelAtVenue(step);
 }
 
 function decide(step: Step, news: News): Step | null {

@@ -9,7 +9,7 @@ import {
 } from '@sft/domain';
 import { REASONS } from './reasons';
 import type { OrderRow, Reason } from './schema';
-import { beginStep, finish, record, setHold, type Step } from './step';
+import { beginStep, cancelAtVenue, finish, record, setHold, type Step } from './step';
 
 /** Long enough for the venue lease to move to another node. */
 export const SEND_WITHIN_MS = 30_000;
@@ -122,10 +122,8 @@ export function close(order: OrderRow, how: 'cancel' | 'reject', reason: Reason,
 export function requestCancel(order: OrderRow, neverLeft: boolean, now: Date): Step {
   if (neverLeft) return close(order, 'cancel', REASONS.requested, now);
   const step = beginStep(order, now);
-  step.order.cancelRequested = true;
   record(step, { kind: 'cancel_requested' });
-  step.commands.push({ type: 'cancel', orderId: order.id });
-  return step;
+  return cancelAtVenue(step);
 }
 
 export function requestAmend(order: OrderRow, wanted: Amendment, hold: Decimal, now: Date): Step {

@@ -9,7 +9,7 @@ import { withdrawUnsent } from './outbox';
 import { REASONS } from './reasons';
 import { close } from './requests';
 import type { OrderRow } from './schema';
-import { recall } from './step';
+import { cancelAtVenue } from './step';
 import { keyOfFill, lockOrders, readBookedFills, readOrders } from './store';
 
 /** What the operator has learnt from the venue by other means. */
@@ -57,7 +57,8 @@ export async function resolve(
     }
     if (isLive(order.status)) {
       const step = close(order, 'cancel', REASONS.operator, now);
-      order = changes.take(order.sendBy ? recall(step) : step);
+      // Its hold is gone, so it must not go on trading if the venue has it after all.
+      order = changes.take(order.sendBy ? cancelAtVenue(step) : step);
     }
     await changes.save();
     await record(tx);

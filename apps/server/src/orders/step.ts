@@ -65,8 +65,8 @@ export function releaseSpareHold(step: Step) {
   setHold(step, minOf(dec(step.order.held), holdNeededBy(step.order)));
 }
 
-/** The order has ended here and holds nothing, so it must not go on trading at its venue. */
-export function recall(step: Step): Step {
+/** The cancel stays wanted, and reconciling repeats it, until the venue has answered. */
+export function cancelAtVenue(step: Step): Step {
   step.order.cancelRequested = true;
   step.commands.push({ type: 'cancel', orderId: step.order.id });
   return step;
