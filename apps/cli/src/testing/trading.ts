@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Order, PlaceOrderBody } from '@sft/contract';
 import type { Standin } from './standin';
 
+type Resolution = Parameters<Standin['backend']['operations']['resolveOrder']>[0];
 type Terms = Partial<PlaceOrderBody>;
 
 /** An investor on a stand-in, whose calls return once the platform has had its say. */
@@ -50,6 +51,12 @@ export async function newTrader(standin: Standin, body?: Parameters<Standin['new
     /** Places a limit order in PTT, and fills all of it at its limit. */
     trade: async (side: Order['side'], quantity: string, limitPrice: string) =>
       fill(await place({ side, quantity, limitPrice }), quantity, limitPrice),
+    /** Ends the order as an operator's `resolve` does. */
+    resolve: ({ id }: Order, fills: Resolution['fills'] = []) =>
+      standin.backend.operations.resolveOrder(
+        { orderId: id, fills },
+        { reference: id, reason: 'By telephone', by: { operator: 'test' } },
+      ),
     cancel: async ({ id }: Order) => latest(await api.cancelOrder({ params: { id } })),
     amend: async ({ id }: Order, change: Pick<Terms, 'quantity' | 'limitPrice'>) =>
       latest(await api.amendOrder({ params: { id }, body: { ...change, confirmation } })),

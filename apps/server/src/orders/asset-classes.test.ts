@@ -60,13 +60,7 @@ test('a fund sale by amount holds every free unit until it is priced', async () 
 test('a fund purchase that an operator resolves is booked as a fill would be, and once', async () => {
   const trader = await newTrader(standin);
   const order = await trader.place({ ...fund('PIN-SET50-A'), amount: '1000' });
-  await standin.backend.operations.resolveOrder(
-    {
-      orderId: order.id,
-      fills: [{ fillId: 'F1', quantity: dec('80.9998'), price: dec('12.3457') }],
-    },
-    { reference: order.id, reason: 'Contract note', by: { operator: 'test' } },
-  );
+  await trader.resolve(order, [{ fillId: 'F1', quantity: dec('80.9998'), price: dec('12.3457') }]);
   expect(await trader.latest(order)).toMatchObject({ status: 'filled', fee: '10.00' });
 
   await trader.fill(order, '80.9998', '12.3457', 'F1');

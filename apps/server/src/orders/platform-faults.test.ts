@@ -24,11 +24,6 @@ async function wait(seconds: number) {
 }
 
 describe('an operator ends an order', () => {
-  const end = (order) =>
-    standin.backend.operations.resolveOrder(
-      { orderId: order.id, fills: [] },
-      { reference: order.id, reason: 'By telephone', by: { operator: 'test' } },
-    );
   const stillRecalled = (order) =>
     standin.backend.database.query('select from orders where id = $1 and cancel_requested', [
       order.id,
@@ -41,14 +36,15 @@ describe('an operator ends an order', () => {
       const order = await trader.place();
       expect(await trader.latest(order)).toMatchObject({ status: 'open' });
       await setMode(mode);
-      await end(order);
+      await trader.resolve(order);
       await wait(2);
       expect(await trader.latest(order)).toMatchObject({
         status: 'cancelled',
         cancelRequested: false,
       });
       await setMode('normal');
-      await wait(6);
+      // Only a lost message may wait for the server to ask again.
+      if (mode.startsWith('lose')) await wait(6);
       await expect
         .poll(() => atPlatform(trader.userId))
         .toMatchObject([{ update: { status: 'cancelled' } }]);
@@ -62,7 +58,7 @@ describe('an operator ends an order', () => {
     const trader = await newTrader(standin);
     await setMode('lose_order');
     const order = await trader.place();
-    await end(order);
+    await trader.resolve(order);
     await setMode('normal');
     await wait(6);
     expect(await stillRecalled(order)).toHaveLength(1);

@@ -50,10 +50,7 @@ test('the lost cancel of an order that an operator ended is sent again after a r
   const trader = await newTrader(standin);
   const order = await trader.place();
   await setMode('lose_order');
-  await standin.backend.operations.resolveOrder(
-    { orderId: order.id, fills: [] },
-    { reference: order.id, reason: 'By telephone', by: { operator: 'test' } },
-  );
+  await trader.resolve(order);
   await trader.latest(order);
   expect(await database.query('select from outbox')).toEqual([]);
   expect(atPlatform(trader.userId)).toMatchObject([{ update: { status: 'open' } }]);
